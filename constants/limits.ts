@@ -1,0 +1,19 @@
+/** Longest texts, in code points after NFC and trimming. The database holds the same limits. */
+export const MaxLength = { paperName: 30, displayName: 20, headline: 40, body: 400 } as const;
+
+export const INVITE_CODE_LENGTH = 8;
+
+export const MemberLimit = { free: 6, plan: 20 } as const;
+
+/** Width of a shared page, in pixels. */
+export const ShareWidth = { standard: 1080, high: 2160 } as const;
+
+export const PhotoLimits = {
+  longestEdge: { full: 2048, small: 640 },
+  jpegQuality: 0.8,
+  maxBytes: 5 * 1024 * 1024,
+} as const;
+
+export const SEND_ATTEMPTS = 5;
+
+export const REQUEST_TIMEOUT_MS = 15_000;
