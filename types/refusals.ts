@@ -15,6 +15,7 @@ export const REFUSALS = [
   'invalid_input',
   'future_event_date',
   'recorder_not_member',
+  'photo_missing',
   'design_locked',
   'invalid_receipt',
 ] as const;
