@@ -24,3 +24,6 @@ export type Edition = {
   /** In any order: the press sorts them. */
   articles: readonly Article[];
 };
+
+/** A week as the server has it, with its articles newest first. It has no issue until someone posts. */
+export type Week = { issue: Issue | null; articles: Article[] };

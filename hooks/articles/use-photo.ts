@@ -1,0 +1,40 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { queryClient } from '@/hooks/query-client';
+import { dropUnreadablePhoto, localPhotoUri } from '@/lib/articles/photo-cache';
+import { isOnline } from '@/lib/connection';
+import type { Photo, PhotoSize } from '@/types/articles';
+
+/** Each try signs a new link, so an expired one never matters. */
+export const photoQuery = (key: string, size: PhotoSize) =>
+  queryOptions({
+    queryKey: ['photo', key, size],
+    queryFn: () => localPhotoUri(key, size),
+    staleTime: Infinity,
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    retry: (failures) => failures < 1 && isOnline(),
+  });
+
+export const usePhoto = ({ key, source }: Photo, size: PhotoSize) => {
+  const query = useQuery({ ...photoQuery(key, size), enabled: source === undefined }, queryClient);
+  const [unreadable, setUnreadable] = useState({ key, times: 0 });
+  const timesUnreadable = unreadable.key === key ? unreadable.times : 0;
+  const triesAllowed = source === undefined ? 2 : 1;
+
+  return {
+    source: source ?? query.data,
+    /** The small copy, when it is at hand, to show while the full one is on its way. */
+    standIn:
+      size === 'full' ? queryClient.getQueryData(photoQuery(key, 'small').queryKey) : undefined,
+    failed: (query.isError && !query.isFetching) || timesUnreadable >= triesAllowed,
+    /** The file was purged or damaged: fetch it again, once. */
+    reportUnreadable: async () => {
+      setUnreadable({ key, times: timesUnreadable + 1 });
+      if (timesUnreadable > 0 || !query.data) return;
+      await dropUnreadablePhoto(key, size, query.data);
+      await queryClient.resetQueries({ queryKey: photoQuery(key, size).queryKey });
+    },
+  };
+};

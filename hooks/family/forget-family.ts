@@ -1,0 +1,37 @@
+import { matchQuery } from '@tanstack/react-query';
+
+import { FAMILY_KEY, familyQuery } from '@/hooks/family/use-family';
+import { queryClient } from '@/hooks/query-client';
+import { sessionStore } from '@/lib/account/session';
+import { clearPhotoCache } from '@/lib/articles/photo-cache';
+
+const currentAccess = () => {
+  const accountId = sessionStore.getState().account?.id;
+  const { queryKey } = familyQuery(accountId);
+  return { accountId, familyId: queryClient.getQueryData(queryKey)?.id, queryKey };
+};
+
+/** Clears the cached articles and photos when someone signs out, leaves or is removed. */
+export const forgetWhenAccessEnds = () => {
+  let last = currentAccess();
+
+  const check = () => {
+    const before = last;
+    const { accountId, familyId, queryKey } = (last = currentAccess());
+    const signedOut = before.accountId && before.accountId !== accountId;
+    const leftFamily = before.familyId && before.familyId !== familyId;
+    if (!signedOut && !leftFamily) return;
+    queryClient.removeQueries({
+      predicate: (query) => !matchQuery({ queryKey, exact: true }, query),
+    });
+    void clearPhotoCache();
+  };
+
+  const watchers = [
+    sessionStore.subscribe(check),
+    queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (type === 'updated' && matchQuery({ queryKey: FAMILY_KEY }, query)) check();
+    }),
+  ];
+  return () => watchers.forEach((stop) => stop());
+};

@@ -1,0 +1,26 @@
+import { dayIn, toInstant } from '@/lib/calendar';
+import type { Article } from '@/types/articles';
+import type { Tables } from '@/types/database.generated';
+
+type PostRow = Tables<'posts'>;
+
+const photoOf = ({ photo_key: key, photo_w: width, photo_h: height }: PostRow) =>
+  key && width && height ? { key, width, height } : null;
+
+const eventOf = ({ event_category: category, event_date: date, ...row }: PostRow) =>
+  category && date
+    ? { category, date, recorderId: row.recorder_id, recorderName: row.recorder_name }
+    : null;
+
+export const toArticle = (row: PostRow, timeZone: string): Article => ({
+  id: row.id,
+  authorId: row.author_id,
+  authorName: row.author_name,
+  headline: row.headline,
+  body: row.body,
+  photo: photoOf(row),
+  event: eventOf(row),
+  weekStart: row.week_start,
+  createdAt: toInstant(row.created_at),
+  writtenOn: dayIn(timeZone, row.created_at),
+});

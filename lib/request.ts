@@ -1,0 +1,79 @@
+import { FunctionsHttpError } from '@supabase/supabase-js';
+
+import { isOnline } from '@/lib/connection';
+import { Failure, reasonOf } from '@/lib/failure';
+import { signedInClient, type Client } from '@/lib/supabase';
+import { TIMED_OUT } from '@/lib/timed-fetch';
+import type { FailureReason } from '@/types/failures';
+import { REFUSALS } from '@/types/refusals';
+
+/** What the errors of the database, storage and function clients have between them. */
+type SdkError = {
+  message: string;
+  code?: string;
+  status?: number;
+  statusCode?: string;
+  context?: { status?: number; message?: string };
+};
+
+type Reply = { data: unknown; error: SdkError | null; status?: number };
+type DataOf<R extends Reply> = Extract<R, { error: null }>['data'];
+
+const REASON_BY_SQL_STATE: Record<string, FailureReason> = {
+  '23505': 'duplicate',
+  '23514': 'invalid_input',
+};
+
+const REASON_BY_STATUS: Record<number, FailureReason> = {
+  401: 'not_signed_in',
+  403: 'not_allowed',
+};
+
+const refusalIn = async (error: SdkError) => {
+  const said =
+    error instanceof FunctionsHttpError
+      ? (await error.context.json().catch(() => ({}))).refusal
+      : error.message;
+  return REFUSALS.find((refusal) => refusal === said);
+};
+
+const reasonFor = async (error: SdkError, replyStatus?: number): Promise<FailureReason> => {
+  // Storage answers 400 and puts the real status in the body.
+  const status = Number(error.statusCode) || replyStatus || error.status || error.context?.status;
+  if (!status) {
+    return (error.context?.message ?? error.message).includes(TIMED_OUT)
+      ? 'timeout'
+      : 'unreachable';
+  }
+  if (error.statusCode === '409') return 'duplicate';
+  if (/\bjwt\b|"exp" claim/i.test(error.message)) return 'not_signed_in';
+  return (
+    (await refusalIn(error)) ??
+    REASON_BY_SQL_STATE[error.code ?? ''] ??
+    REASON_BY_STATUS[status] ??
+    'unexpected'
+  );
+};
+
+const dataOf = async <R extends Reply>(reply: R) => {
+  if (reply.error) throw new Failure(await reasonFor(reply.error, reply.status), reply.error);
+  return reply.data as DataOf<R>;
+};
+
+/** Makes one SDK call as the signed-in person. Returns its data, or throws a `Failure`. */
+export const request = async <R extends Reply>(call: (client: Client) => PromiseLike<R>) => {
+  if (!isOnline()) throw new Failure('unreachable');
+  const client = await signedInClient();
+  try {
+    return await dataOf(await call(client));
+  } catch (failure) {
+    if (reasonOf(failure) !== 'not_signed_in') throw failure;
+    // The server may see a token as expired before this device's clock does.
+    const { error } = await client.auth.refreshSession();
+    if (error) throw failure;
+    return dataOf(await call(client));
+  }
+};
+
+export const callFunction = <Result = unknown>(name: string, body: Record<string, unknown> = {}) =>
+  request((client) => client.functions.invoke(name, { body })) as Promise<Result>;
