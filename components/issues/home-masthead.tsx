@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Dateline } from '@/components/ui/dateline';
+import { Rule } from '@/components/ui/rule';
+import { Type } from '@/components/ui/type';
+import { HomeText } from '@/constants/strings/issues';
+import { Space } from '@/constants/theme';
+import { useFamily } from '@/hooks/family/use-family';
+import { useToday } from '@/hooks/family/use-today';
+import { daysAfter, weekOf } from '@/lib/calendar';
+import { lengthOf } from '@/lib/text';
+import { weekLabel } from '@/press/copy/dates';
+
+/** Longer names step down a size, so that the two buttons stay in view. */
+const nameplateKind = (name: string) => {
+  if (lengthOf(name) <= 13) return 'nameplate';
+  return lengthOf(name) <= 18 ? 'display' : 'headline';
+};
+
+export const HomeMasthead = () => {
+  const { paperName } = useFamily().family;
+  const today = useToday();
+  const monday = weekOf(today);
+  return (
+    <View>
+      <Type kind={nameplateKind(paperName)} role="heading" centred style={styles.name}>
+        {paperName}
+      </Type>
+      <Rule weight="thick" />
+      <Dateline
+        start={weekLabel(monday, { year: true })}
+        end={today === daysAfter(monday, 6) ? HomeText.closesTonight : HomeText.closesSunday}
+        endTone="accent"
+      />
+      <Rule weight="thin" />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  name: { paddingTop: Space.xl, paddingBottom: Space.sm },
+});
