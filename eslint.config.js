@@ -54,6 +54,11 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, so that must be a pattern.
+  {
+    files: ['test/browser/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   ...LAYERS.map((folder, depth) => layerRule(folder, LAYERS.slice(0, depth))),
   layerRule('constants', LAYERS),
   layerRule('types', LAYERS),

@@ -1,0 +1,43 @@
+// `npm test` runs every suite. `npm test -- browser -g Rename` runs one, with its own arguments.
+import { spawnSync } from 'node:child_process';
+
+import { testBackend } from '@/dev/backend/instance';
+import { backendEnv, exportApp } from '@/dev/expo';
+import { TEST_BUILD } from '@/dev/web-build';
+
+const run = (command: string, args: string[], env: Record<string, string> = {}) => {
+  const { status } = spawnSync(command, args, {
+    stdio: 'inherit',
+    env: { ...process.env, ...env },
+  });
+  if (status !== 0) throw new Error(`${command} failed.`);
+};
+
+const SUITES: Record<string, (args: string[]) => unknown> = {
+  format: () => run('prettier', ['--check', '--log-level', 'warn', '.']),
+  lint: () => run('eslint', ['--max-warnings', '0', '.']),
+  types: () => run('tsc', ['--noEmit']),
+  unit: (args) => run('vitest', ['run', '--project', 'unit', ...args]),
+  backend: (args) => run('vitest', ['run', '--project', 'backend', ...args]),
+  native: async (args) => run('jest', args, backendEnv(await testBackend())),
+  browser: async (args) => {
+    const settings = { ...backendEnv(await testBackend()), HOMEFOLD_FAKE_BILLING: '1' };
+    await exportApp(TEST_BUILD, ['--platform', 'web'], settings);
+    run('playwright', ['test', ...args]);
+  },
+};
+
+const main = async ([only, ...args]: string[]) => {
+  const names = Object.keys(SUITES);
+  if (only && !names.includes(only)) throw new Error(`The suites are ${names.join(', ')}.`);
+  for (const name of only ? [only] : names) {
+    const startedAt = Date.now();
+    await SUITES[name]?.(args);
+    console.log(`✓ ${name}, ${Math.round((Date.now() - startedAt) / 1000)} s`);
+  }
+};
+
+main(process.argv.slice(2)).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
