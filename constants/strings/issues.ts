@@ -23,5 +23,23 @@ export const ArchiveText = {
     title: 'No back issues yet',
     body: "Each week's paper closes on Sunday night, gets its number and is kept here.",
   },
-  older: 'Load older issues',
+};
+
+export const ReminderText = {
+  title: 'Reminders',
+  write: {
+    label: 'Sunday afternoon',
+    hint: 'To write before the paper closes',
+    title: 'The paper closes tonight',
+    body: 'There is still room for a photo or a line from your week.',
+  },
+  send: {
+    label: 'Monday morning',
+    hint: 'To send the finished issue',
+    title: 'A new week begins',
+    body: "It's a good moment to send last week's paper.",
+  },
+  denied:
+    'Notifications are off for Homefold. Allow them in your phone’s settings, then try again.',
+  openSettings: 'Open settings',
 };
