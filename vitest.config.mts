@@ -19,6 +19,8 @@ export default defineConfig({
           include: ['test/backend/**/*.test.ts'],
           testTimeout: 120_000,
           hookTimeout: 120_000,
+          // The close job and the fake store's switch act on the whole database.
+          fileParallelism: false,
         },
       },
     ],

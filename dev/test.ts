@@ -5,6 +5,8 @@ import { testBackend } from '@/dev/backend/instance';
 import { backendEnv, exportApp } from '@/dev/expo';
 import { TEST_BUILD } from '@/dev/web-build';
 
+const FUNCTIONS = 'supabase/functions';
+
 const run = (command: string, args: string[], env: Record<string, string> = {}) => {
   const { status } = spawnSync(command, args, {
     stdio: 'inherit',
@@ -17,9 +19,23 @@ const SUITES: Record<string, (args: string[]) => unknown> = {
   format: () => run('prettier', ['--check', '--log-level', 'warn', '.']),
   lint: () => run('eslint', ['--max-warnings', '0', '.']),
   types: () => run('tsc', ['--noEmit']),
+  functions: () => {
+    run('deno', ['lint', '--quiet', '--no-config', FUNCTIONS]);
+    run('deno', [
+      'check',
+      '--quiet',
+      '--no-config',
+      '--no-lock',
+      '--node-modules-dir=none',
+      FUNCTIONS,
+    ]);
+  },
   unit: (args) => run('vitest', ['run', '--project', 'unit', ...args]),
   backend: (args) => run('vitest', ['run', '--project', 'backend', ...args]),
-  native: async (args) => run('jest', args, backendEnv(await testBackend())),
+  native: async (args) => {
+    const backend = await testBackend();
+    run('jest', args, { ...backendEnv(backend), HOMEFOLD_TEST_BACKEND: JSON.stringify(backend) });
+  },
   browser: async (args) => {
     const settings = { ...backendEnv(await testBackend()), HOMEFOLD_FAKE_BILLING: '1' };
     await exportApp(TEST_BUILD, ['--platform', 'web'], settings);

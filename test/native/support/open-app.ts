@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { queryClient } from '@/hooks/query-client';
+import { connectionStore } from '@/lib/connection';
+import { supabase } from '@/lib/supabase';
+
+/** The local Supabase that `npm test` started, for the helpers in dev/backend. */
+export const backend = JSON.parse(process.env.HOMEFOLD_TEST_BACKEND);
+
+/** Launches the whole app at a route, signed in if a person is given. */
+export const openApp = async (person, path = '/') => {
+  if (person) await supabase().auth.setSession(person.session);
+  const app = await renderRouter('./app', { initialUrl: path });
+  // The router's helper switches to fake timers, which would stall real requests.
+  jest.useRealTimers();
+  return app;
+};
+
+afterEach(async () => {
+  await supabase().auth.signOut({ scope: 'local' });
+  await supabase().auth.stopAutoRefresh();
+  queryClient.clear();
+  connectionStore.setState({ online: true });
+  await AsyncStorage.clear();
+});
