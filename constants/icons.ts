@@ -21,6 +21,7 @@ export const IconPaths = {
   people:
     'M6 8a3 3 0 1 0 6 0 3 3 0 1 0-6 0M3 19.5a6 5.5 0 0 1 12 0M15.5 5.2a3 3 0 0 1 0 5.6M17.5 14.5a5.5 5.5 0 0 1 3.5 5',
   document: 'M6 3.5h8l4.5 4.5v12.5H6zM13.5 3.5v5h5M9.5 13h5.5M9.5 16.5h5.5',
+  qr: 'M4 4h6v6H4zM14 4h6v6h-6zM4 14h6v6H4zM14 17v-3h3M20 14v.5M17 17h3v3M14 20h2',
 } as const;
 
 export type IconName = keyof typeof IconPaths;

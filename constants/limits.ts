@@ -17,3 +17,6 @@ export const PhotoLimits = {
 export const SEND_ATTEMPTS = 5;
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Auth's own limits: the least is in characters, and the most in bytes. */
+export const PasswordLength = { least: 8, most: 72 } as const;

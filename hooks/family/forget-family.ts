@@ -2,7 +2,7 @@ import { matchQuery } from '@tanstack/react-query';
 
 import { FAMILY_KEY, familyQuery } from '@/hooks/family/use-family';
 import { queryClient } from '@/hooks/query-client';
-import { sessionStore } from '@/lib/account/session';
+import { noteMembership, sessionStore } from '@/lib/account/session';
 import { clearPhotoCache } from '@/lib/articles/photo-cache';
 
 const currentAccess = () => {
@@ -29,8 +29,10 @@ export const forgetWhenAccessEnds = () => {
 
   const watchers = [
     sessionStore.subscribe(check),
-    queryClient.getQueryCache().subscribe(({ type, query }) => {
-      if (type === 'updated' && matchQuery({ queryKey: FAMILY_KEY }, query)) check();
+    queryClient.getQueryCache().subscribe((event) => {
+      if (event.type !== 'updated' || !matchQuery({ queryKey: FAMILY_KEY }, event.query)) return;
+      check();
+      if (event.action.type === 'success' && last.familyId) noteMembership(true);
     }),
   ];
   return () => watchers.forEach((stop) => stop());

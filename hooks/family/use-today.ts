@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useFamily } from '@/hooks/family/use-family';
-import { dayIn, weekOf } from '@/lib/calendar';
+import { dayIn, now, toInstant, weekOf } from '@/lib/calendar';
+import type { Instant } from '@/types/calendar';
 
 const CHECK_EVERY_MS = 5000;
 
@@ -20,3 +21,15 @@ export const useToday = () => {
 
 /** The Monday of the current week. */
 export const useThisWeek = () => weekOf(useToday());
+
+/** Whether a moment has come. It turns true while the app is open. */
+export const useHasPassed = (moment: Instant) => {
+  const hasPassed = () => toInstant(moment) <= now();
+  return useQuery({
+    queryKey: ['passed', moment],
+    queryFn: hasPassed,
+    initialData: hasPassed,
+    networkMode: 'always',
+    refetchInterval: CHECK_EVERY_MS,
+  }).data;
+};

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { DeleteAccountSheet } from '@/components/account/delete-account-sheet';
+import { LeaveSheet } from '@/components/family/leave-sheet';
+import { RenameRow } from '@/components/family/rename-row';
+import { Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
+import { AccountText } from '@/constants/strings/account';
+import { LeavingText } from '@/constants/strings/family';
+import { PrivacyText } from '@/constants/strings/privacy';
+import { SettingsText } from '@/constants/strings/settings';
+import { useAccount } from '@/hooks/account/use-account';
+import { useFamily } from '@/hooks/family/use-family';
+import { signOut } from '@/lib/account/sign-out';
+import { renameSelf } from '@/lib/family/edits';
+import { consequenceOfLeaving } from '@/lib/family/leaving';
+
+export const AccountSection = () => {
+  const { family, me } = useFamily();
+  const account = useAccount();
+  const [sheet, setSheet] = useState<'leave' | 'delete' | null>(null);
+  const close = () => setSheet(null);
+
+  return (
+    <Section title={SettingsText.you}>
+      <RenameRow
+        kind="displayName"
+        name={me.displayName}
+        save={(name) => renameSelf(me.id, name)}
+      />
+      <Row label={PrivacyText.title} onPress={() => router.navigate('/privacy')} />
+      <Row label={AccountText.signOut} detail={account?.email} onPress={signOut} />
+      <Row label={LeavingText.action} tone="error" onPress={() => setSheet('leave')} />
+      <Row label={AccountText.deletion.action} tone="error" onPress={() => setSheet('delete')} />
+      {sheet === 'leave' && <LeaveSheet onClose={close} />}
+      {sheet === 'delete' && (
+        <DeleteAccountSheet consequence={consequenceOfLeaving(family, me)} onClose={close} />
+      )}
+    </Section>
+  );
+};
