@@ -1,7 +1,14 @@
 // Screens are tested as iOS and Android run them, over real HTTP to the local Supabase.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ES_MODULES = ['uuid', 'linebreak', 'unicode-trie', '@shopify/flash-list'];
+const ES_MODULES = [
+  'fast-png',
+  'iobuffer',
+  'uuid',
+  'linebreak',
+  'unicode-trie',
+  '@shopify/flash-list',
+];
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
