@@ -10,9 +10,13 @@ import { Toasts } from '@/components/ui/toasts';
 import { useLanding } from '@/hooks/account/use-landing';
 import { queryClient } from '@/hooks/query-client';
 import { useAppStart } from '@/hooks/use-app-start';
+import { startCrashReports } from '@/lib/account/crash-reports';
 import { backendSettings } from '@/lib/settings';
 
+export { CrashScreen as ErrorBoundary } from '@/components/account/crash-screen';
+
 void SplashScreen.preventAutoHideAsync();
+void startCrashReports();
 
 const Routes = () => {
   const landing = useLanding();

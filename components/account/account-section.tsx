@@ -11,16 +11,24 @@ import { LeavingText } from '@/constants/strings/family';
 import { PrivacyText } from '@/constants/strings/privacy';
 import { SettingsText } from '@/constants/strings/settings';
 import { useAccount } from '@/hooks/account/use-account';
-import { useFamily } from '@/hooks/family/use-family';
+import { refreshFamily, useFamily } from '@/hooks/family/use-family';
 import { signOut } from '@/lib/account/sign-out';
 import { renameSelf } from '@/lib/family/edits';
 import { consequenceOfLeaving } from '@/lib/family/leaving';
 
+type Farewell = 'leave' | 'delete';
+
 export const AccountSection = () => {
   const { family, me } = useFamily();
   const account = useAccount();
-  const [sheet, setSheet] = useState<'leave' | 'delete' | null>(null);
+  const [sheet, setSheet] = useState<Farewell | null>(null);
   const close = () => setSheet(null);
+
+  const warnOf = (farewell: Farewell) => {
+    // The warning depends on who else is in the family at this moment.
+    void refreshFamily();
+    setSheet(farewell);
+  };
 
   return (
     <Section title={SettingsText.you}>
@@ -31,8 +39,8 @@ export const AccountSection = () => {
       />
       <Row label={PrivacyText.title} onPress={() => router.navigate('/privacy')} />
       <Row label={AccountText.signOut} detail={account?.email} onPress={signOut} />
-      <Row label={LeavingText.action} tone="error" onPress={() => setSheet('leave')} />
-      <Row label={AccountText.deletion.action} tone="error" onPress={() => setSheet('delete')} />
+      <Row label={LeavingText.action} tone="error" onPress={() => warnOf('leave')} />
+      <Row label={AccountText.deletion.action} tone="error" onPress={() => warnOf('delete')} />
       {sheet === 'leave' && <LeaveSheet onClose={close} />}
       {sheet === 'delete' && (
         <DeleteAccountSheet consequence={consequenceOfLeaving(family, me)} onClose={close} />

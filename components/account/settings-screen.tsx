@@ -5,6 +5,7 @@ import { AccountSection } from '@/components/account/account-section';
 import { InviteSection } from '@/components/family/invite-section';
 import { MembersSection } from '@/components/family/members-section';
 import { PaperSection } from '@/components/family/paper-section';
+import { ReminderSettings } from '@/components/issues/reminder-settings';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { TabTitle } from '@/components/ui/tab-title';
@@ -40,6 +41,7 @@ export const SettingsScreen = () => {
           {invite && <InviteSection invite={invite} />}
           <PaperSection />
           <MembersSection />
+          <ReminderSettings />
           <AccountSection />
           <Type kind="label" tone="secondary" centred style={styles.version}>
             {SettingsText.version(Constants.expoConfig?.version ?? '')}
