@@ -1,8 +1,9 @@
-import { FunctionsHttpError } from '@supabase/supabase-js';
+import { FunctionsHttpError, isAuthError } from '@supabase/supabase-js';
 
+import { sessionStore } from '@/lib/account/session';
 import { isOnline } from '@/lib/connection';
 import { Failure, reasonOf } from '@/lib/failure';
-import { signedInClient, type Client } from '@/lib/supabase';
+import { renewToken, signedInClient, type Client } from '@/lib/supabase';
 import { TIMED_OUT } from '@/lib/timed-fetch';
 import type { FailureReason } from '@/types/failures';
 import { REFUSALS } from '@/types/refusals';
@@ -60,20 +61,37 @@ const dataOf = async <R extends Reply>(reply: R) => {
   return reply.data as DataOf<R>;
 };
 
-/** Makes one SDK call as the signed-in person. Returns its data, or throws a `Failure`. */
-export const request = async <R extends Reply>(call: (client: Client) => PromiseLike<R>) => {
+/**
+ * Makes one SDK call as the signed-in person. Returns its data, or throws a `Failure`. Work that
+ * can outlast a sign-out names its account, so that it never goes out as the next person's.
+ */
+export const request = async <R extends Reply>(
+  call: (client: Client) => PromiseLike<R>,
+  accountId?: string,
+) => {
   if (!isOnline()) throw new Failure('unreachable');
   const client = await signedInClient();
+  const send = async () => {
+    if (accountId && accountId !== sessionStore.getState().account?.id)
+      throw new Failure('not_signed_in');
+    return dataOf(await call(client));
+  };
   try {
-    return await dataOf(await call(client));
+    return await send();
   } catch (failure) {
     if (reasonOf(failure) !== 'not_signed_in') throw failure;
     // The server may see a token as expired before this device's clock does.
-    const { error } = await client.auth.refreshSession();
-    if (error) throw failure;
-    return dataOf(await call(client));
+    if (!(await renewToken(client))) throw failure;
+    return send();
   }
 };
 
-export const callFunction = <Result = unknown>(name: string, body: Record<string, unknown> = {}) =>
-  request((client) => client.functions.invoke(name, { body })) as Promise<Result>;
+export const callFunction = <Result = unknown>(
+  name: string,
+  body: Record<string, unknown> = {},
+  accountId?: string,
+) => request((client) => client.functions.invoke(name, { body }), accountId) as Promise<Result>;
+
+/** Whether a request failed for want of a valid token, be it refused or impossible to renew. */
+export const lackedSignIn = (error: unknown) =>
+  error instanceof Failure && (error.reason === 'not_signed_in' || isAuthError(error.cause));

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { DraftCourier } from '@/components/articles/draft-courier';
 import { FamilyGate } from '@/components/family/family-gate';
 
 const FamilyLayout = () => (
@@ -7,6 +8,7 @@ const FamilyLayout = () => (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
     </Stack>
+    <DraftCourier />
   </FamilyGate>
 );
 

@@ -2,7 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { queryClient } from '@/hooks/query-client';
-import { dropUnreadablePhoto, localPhotoUri } from '@/lib/articles/photo-cache';
+import { dropCachedPhoto, localPhotoUri } from '@/lib/articles/photo-cache';
 import { isOnline } from '@/lib/connection';
 import type { Photo, PhotoSize } from '@/types/articles';
 
@@ -33,7 +33,7 @@ export const usePhoto = ({ key, source }: Photo, size: PhotoSize) => {
     reportUnreadable: async () => {
       setUnreadable({ key, times: timesUnreadable + 1 });
       if (timesUnreadable > 0 || !query.data) return;
-      await dropUnreadablePhoto(key, size, query.data);
+      await dropCachedPhoto(key, [size]);
       await queryClient.resetQueries({ queryKey: photoQuery(key, size).queryKey });
     },
   };

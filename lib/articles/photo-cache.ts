@@ -1,10 +1,5 @@
-import {
-  bucketPath,
-  cachedPhotos,
-  PHOTO_BUCKET,
-  shelfName,
-  unsentPhotos,
-} from '@/lib/articles/photo-files';
+import { cachedPhotos, PHOTO_BUCKET, unsentPhotos } from '@/lib/articles/photo-files';
+import { bucketPath, cachedName, PHOTO_SIZES, unsentName } from '@/lib/articles/photo-names';
 import { Failure } from '@/lib/failure';
 import { request } from '@/lib/request';
 import { timedFetch } from '@/lib/timed-fetch';
@@ -25,14 +20,18 @@ const download = async (path: string) => {
   return reply.arrayBuffer();
 };
 
-/** An address on this device for a photo, which is downloaded if it is not here yet. */
+/**
+ * An address on this device for a photo, which is downloaded if it is not here yet. An unsent photo
+ * is shown from a copy too, so that its address still works once it has been sent.
+ */
 export const localPhotoUri = async (key: string, size: PhotoSize) => {
-  const name = shelfName(key, size);
-  const known = (await cachedPhotos.uriOf(name)) ?? (await unsentPhotos.uriOf(name));
+  const name = cachedName(key, size);
+  const clearedBefore = timesCleared;
+  const known = await cachedPhotos.uriOf(name);
   if (known) return known;
 
-  const clearedBefore = timesCleared;
-  const bytes = await download(bucketPath(key, size));
+  const bytes =
+    (await unsentPhotos.read(unsentName(key, size))) ?? (await download(bucketPath(key, size)));
   // A download that finishes after a sign-out must not leave the photo behind.
   if (clearedBefore === timesCleared) await cachedPhotos.put(name, bytes);
   const uri = await cachedPhotos.uriOf(name);
@@ -40,11 +39,8 @@ export const localPhotoUri = async (key: string, size: PhotoSize) => {
   return uri;
 };
 
-/** Drops the cached copy if it is the one at `uri`, which would not display. */
-export const dropUnreadablePhoto = async (key: string, size: PhotoSize, uri: string) => {
-  const name = shelfName(key, size);
-  if ((await cachedPhotos.uriOf(name)) === uri) await cachedPhotos.remove(name);
-};
+export const dropCachedPhoto = (key: string, sizes = PHOTO_SIZES) =>
+  Promise.all(sizes.map((size) => cachedPhotos.remove(cachedName(key, size))));
 
 /** Keeps the newest downloads that fit the budget. */
 export const trimPhotoCache = async (budget = CACHE_BYTES) => {

@@ -24,3 +24,18 @@ export const toArticle = (row: PostRow, timeZone: string): Article => ({
   createdAt: toInstant(row.created_at),
   writtenOn: dayIn(timeZone, row.created_at),
 });
+
+export const textColumns = ({ headline, body, event }: Article) => ({
+  type: event ? ('event' as const) : ('status' as const),
+  headline,
+  body,
+  event_category: event?.category ?? null,
+  event_date: event?.date ?? null,
+  recorder_id: event?.recorderId ?? null,
+});
+
+export const photoColumns = ({ photo }: Article) => ({
+  photo_key: photo?.key ?? null,
+  photo_w: photo?.width ?? null,
+  photo_h: photo?.height ?? null,
+});
