@@ -1,7 +1,6 @@
 -- What every other subject builds on.
 
--- No API role may use this schema, so nothing in it can be named from outside. Policies,
--- constraints and triggers still run its functions.
+-- For whatever is not part of the API.
 create schema private;
 
 create type public.design_id as enum ('formal', 'classroom', 'album', 'board', 'seasonal', 'mini');

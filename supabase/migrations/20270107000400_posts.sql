@@ -48,7 +48,8 @@ create index posts_by_week on public.posts (family_id, week_start, created_at);
 create index posts_by_author on public.posts (author_id);
 create index posts_by_recorder on public.posts (recorder_id) where recorder_id is not null;
 
--- Deleted posts of a week that ended empty, and so has no issue for their rows to belong to.
+-- Ids of deleted posts that have no row: deleted before they arrived, or from a week that ended
+-- empty and so has no issue.
 create table private.retired_posts (
   id uuid primary key,
   family_id uuid not null references public.families on delete cascade

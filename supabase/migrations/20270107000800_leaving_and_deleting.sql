@@ -6,8 +6,12 @@ declare
   v_family public.families := private.lock_family_of(p_user_id);
   v_author_id uuid := (select author_id from public.posts where id = p_post_id and family_id = p_family_id);
 begin
-  -- The post never arrived, but its photo may have.
+  -- The post has not arrived. Its photo may have, and a send that timed out may still.
   if v_author_id is null then
+    if v_family.id = p_family_id then
+      insert into private.retired_posts (id, family_id) values (p_post_id, p_family_id)
+      on conflict do nothing;
+    end if;
     perform private.discard_files(
       array(select id from private.files_in(p_family_id, p_post_id) where owner_id = p_user_id::text),
       p_user_id
