@@ -22,11 +22,15 @@ import { waitFor } from './wait';
 
 export type Backend = { url: string; anonKey: string; serviceKey: string; dbUrl: string };
 
+type Data = 'keep' | 'wipe';
+
 const DEMO_PORT = Number(process.env.HOMEFOLD_PORT ?? PROJECT_PORT);
 export const TEST_PORT = Number(process.env.HOMEFOLD_TEST_PORT ?? 54400);
 
 // The Supabase CLI downloads its images on the first start.
 const LONGEST_START_MS = 15 * 60_000;
+const FUNCTIONS_START_MS = 20_000;
+const LAUNCH_ATTEMPTS = 4;
 
 export const portOf = (backend: Backend) => Number(new URL(backend.url).port);
 
@@ -87,7 +91,7 @@ const prepare = async (port: number, work: () => Promise<void>): Promise<Backend
   return { url: API_URL, anonKey: ANON_KEY, serviceKey: SERVICE_ROLE_KEY, dbUrl: DB_URL };
 };
 
-const launch = async (port: number, data: 'keep' | 'wipe') => {
+const launchOnce = async (port: number, data: Data) => {
   const isCurrent = runsCurrentSources(port);
   if (!isCurrent) {
     rmSync(stampFile(port), { force: true });
@@ -103,9 +107,16 @@ const launch = async (port: number, data: 'keep' | 'wipe') => {
     await started;
     if (!isCurrent) await supabaseCommand(port, 'migration', 'up');
   }
-  await waitFor(`the Edge Functions on port ${port}`, () => answers(port));
+  await waitFor(`the Edge Functions on port ${port}`, () => answers(port), FUNCTIONS_START_MS);
   writeFileSync(stampFile(port), fingerprintSources());
 };
+
+// The system lends these same ports to outgoing connections, so one can be taken for a minute.
+const launch = (port: number, data: Data, attempt = 1): Promise<void> =>
+  launchOnce(port, data).catch((error) => {
+    if (attempt === LAUNCH_ATTEMPTS) throw error;
+    return launch(port, data, attempt + 1);
+  });
 
 /** Starts a local backend, unless it is already running these sources. It keeps its data. */
 export const startBackend = (port = DEMO_PORT) =>
