@@ -13,6 +13,8 @@ export const familyQuery = (accountId: string | undefined) =>
     queryKey: [...FAMILY_KEY, accountId],
     queryFn: fetchMyFamily,
     enabled: accountId !== undefined,
+    // At launch, a screen asks for its refresh before this query has anything observing it.
+    refetchOnMount: true,
   });
 
 /** Its data is undefined until known, and null for someone who has no family. */

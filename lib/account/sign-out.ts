@@ -1,4 +1,5 @@
-import { noteMembership, setAccount } from '@/lib/account/session';
+import { noteMembership, sessionStore, setAccount } from '@/lib/account/session';
+import { eraseUnsentWork } from '@/lib/articles/unsent-rows';
 import { callFunction } from '@/lib/request';
 import { detachedClient, takeTokens } from '@/lib/supabase';
 
@@ -14,7 +15,9 @@ export const signOut = async () => {
 };
 
 export const deleteAccount = async () => {
+  const { account } = sessionStore.getState();
   await callFunction('delete-account');
   noteMembership(false);
   await signOut();
+  if (account) await eraseUnsentWork(account.id);
 };
