@@ -16,6 +16,9 @@ export const PhotoLimits = {
 
 export const SEND_ATTEMPTS = 5;
 
+/** The pause after a first failed attempt. Each later pause is twice the one before. */
+export const FIRST_PAUSE_MS = 2000;
+
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Auth's own limits: the least is in characters, and the most in bytes. */

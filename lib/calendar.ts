@@ -19,7 +19,8 @@ export const now = (): Instant => new Date(Date.now() + clockErrorMs).toISOStrin
 /** One spelling for every moment (UTC, milliseconds), so that they compare as strings. */
 export const toInstant = (timestamp: string): Instant => parseISO(timestamp).toISOString();
 
-const toDay = (date: Date): Day => formatISO(date, { representation: 'date' });
+/** The day that a date's local fields read. */
+export const toDay = (date: Date): Day => formatISO(date, { representation: 'date' });
 
 /** A date whose local fields read what a wall clock in the zone showed at that moment. */
 export const wallClock = (instant: Instant, timeZone: string) =>

@@ -33,7 +33,7 @@ export const ComposerText = {
   },
   leave: {
     title: 'Discard your changes?',
-    body: 'The article will stay as it was.',
+    body: "They haven't been saved, and can't be brought back.",
     confirmLabel: 'Discard',
   },
 };

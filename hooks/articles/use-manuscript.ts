@@ -7,9 +7,9 @@ import { manuscriptStore } from '@/lib/articles/unsent-stores';
 import type { ArticleForm, Manuscript } from '@/types/drafts';
 
 /** The composer's form. Every change is copied to the device, until it is saved or abandoned. */
-export const useManuscript = (open: () => Manuscript) => {
+export const useManuscript = (opening: Manuscript) => {
   const writer = useFamily();
-  const [manuscript, setManuscript] = useState(open);
+  const [manuscript, setManuscript] = useState(opening);
   const [isKept, setIsKept] = useState(true);
   const finished = useRef(false);
   const hasWork = holdsWork(manuscript, writer);

@@ -29,6 +29,7 @@ export const usePhoto = ({ key, source }: Photo, size: PhotoSize) => {
     standIn:
       size === 'full' ? queryClient.getQueryData(photoQuery(key, 'small').queryKey) : undefined,
     failed: (query.isError && !query.isFetching) || timesUnreadable >= triesAllowed,
+    retry: () => void query.refetch(),
     /** The file was purged or damaged: fetch it again, once. */
     reportUnreadable: async () => {
       setUnreadable({ key, times: timesUnreadable + 1 });

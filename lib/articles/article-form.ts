@@ -1,4 +1,7 @@
 // The composer's rules: what a form starts as, what is wrong with it, and the article it makes.
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
 import { MaxLength } from '@/constants/limits';
 import { dayIn, now, weekOf } from '@/lib/calendar';
 import { lengthOf, tidy } from '@/lib/text';
@@ -65,7 +68,8 @@ export const holdsWork = (manuscript: Manuscript, writer: Writer) => {
 };
 
 export const dateProblem = (date: Day, today: Day) => {
-  if (!/^\d{4}-\d\d-\d\d$/.test(date) || date < EARLIEST_EVENT_DATE) return 'incomplete';
+  const isDay = /^\d{4}-\d\d-\d\d$/.test(date) && isValid(parseISO(date));
+  if (!isDay || date < EARLIEST_EVENT_DATE) return 'incomplete';
   return date > today ? 'future' : null;
 };
 

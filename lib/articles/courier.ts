@@ -1,7 +1,7 @@
 // Works through the queue, one draft at a time, for as long as its writer is signed in.
 import { createStore } from 'zustand/vanilla';
 
-import { SEND_ATTEMPTS } from '@/constants/limits';
+import { FIRST_PAUSE_MS, SEND_ATTEMPTS } from '@/constants/limits';
 import { draftsFor, strand, withContent } from '@/lib/articles/drafts';
 import { toArticle } from '@/lib/articles/post-row';
 import { isCorrection, sendDraft } from '@/lib/articles/posts';
@@ -13,8 +13,6 @@ import { lackedSignIn } from '@/lib/request';
 import type { Article } from '@/types/articles';
 import type { Draft } from '@/types/drafts';
 import type { FailureReason } from '@/types/failures';
-
-const FIRST_PAUSE_MS = 2000;
 
 /** Any other refusal would only be given again. */
 const MAY_PASS: FailureReason[] = ['unreachable', 'timeout', 'unexpected', 'photo_missing'];

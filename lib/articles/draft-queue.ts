@@ -49,14 +49,12 @@ export const queueAsNew = async (writer: Writer, article: Article) => {
   await draftStore.remove(me.id, article.id);
 };
 
-export const retryDraft = (writer: Writer, draft: Draft) =>
-  isStranded(draft)
-    ? queueAsNew(writer, draft.article)
-    : draftStore.change(
-        writer.me.id,
-        draft.article.id,
-        (stored) => stored && { ...stored, attempts: 0, failure: null },
-      );
+export const retryDraft = ({ me }: Writer, { article }: Draft) =>
+  draftStore.change(
+    me.id,
+    article.id,
+    (stored) => stored && { ...stored, attempts: 0, failure: null },
+  );
 
 export const discardDraft = ({ family, me }: Writer, { article }: Draft) =>
   draftStore.change(me.id, article.id, (stored) => {

@@ -5,6 +5,10 @@ import type { Article } from '@/types/articles';
 import type { Day, Instant } from '@/types/calendar';
 
 const JUST_NOW_MS = 2 * 60_000;
+const WEEK_MS = 7 * 24 * 60 * 60_000;
+
+export const weeksBetween = (monday: Day, laterMonday: Day) =>
+  (Date.parse(laterMonday) - Date.parse(monday)) / WEEK_MS;
 
 export const inOtherYear = (day: Day, today: Day) => day.slice(0, 4) !== today.slice(0, 4);
 
@@ -15,6 +19,10 @@ const clockLabel = (instant: Instant, timeZone: string) => {
   const minutes = String(clock.getMinutes()).padStart(2, '0');
   return `${hours % 12 || 12}:${minutes}\u00a0${hours < 12 ? 'AM' : 'PM'}`;
 };
+
+/** "Jan 10", with the year unless it is this one. */
+export const shortDayLabel = (day: Day, today: Day) =>
+  dayLabel(day, { short: true, year: inOtherYear(day, today) });
 
 /** "Sunday, January 10", with the year unless it is this one. */
 export const fullDayLabel = (day: Day, today: Day) =>

@@ -1,0 +1,124 @@
+import { useMutation } from '@tanstack/react-query';
+import { usePreventRemove } from 'expo-router';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import type { TextInput } from 'react-native';
+
+import { EventFields } from '@/components/articles/event-fields';
+import { PhotoField } from '@/components/articles/photo-field';
+import { showSavedArticle } from '@/components/articles/postmark-stamp';
+import { RestoredNote } from '@/components/articles/restored-note';
+import { WordFields } from '@/components/articles/word-fields';
+import { Button } from '@/components/ui/button';
+import { ChoiceTabs } from '@/components/ui/choice-tabs';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ErrorText } from '@/components/ui/error-text';
+import { FormBody } from '@/components/ui/form-body';
+import { goBack, ScreenHeader } from '@/components/ui/screen-header';
+import { showToast } from '@/components/ui/toasts';
+import { ComposerText, DraftText } from '@/constants/strings/articles';
+import { CommonText } from '@/constants/strings/common';
+import { useManuscript } from '@/hooks/articles/use-manuscript';
+import { usePhotoPicker } from '@/hooks/articles/use-photo-picker';
+import { useFamily } from '@/hooks/family/use-family';
+import { useToday } from '@/hooks/family/use-today';
+import { problemsOf } from '@/lib/articles/article-form';
+import { Feel } from '@/lib/haptics';
+import type { Manuscript } from '@/types/drafts';
+
+const leaveSaved = ({ isNew }: { isNew: boolean }) => {
+  Feel.finished();
+  if (isNew) return showSavedArticle();
+  showToast(ComposerText.changesSaved);
+  goBack();
+};
+
+type Props = { opening: Manuscript; restored: boolean };
+
+export const Composer = ({ opening, restored }: Props) => {
+  const { family } = useFamily();
+  const today = useToday();
+  const { manuscript, hasWork, isKept, change, keep, save, abandon, startOver } =
+    useManuscript(opening);
+  const { form, original, articleId } = manuscript;
+  const picker = usePhotoPicker({
+    articleId,
+    storeForm: keep,
+    onPhoto: (photo) => change({ photo }),
+  });
+
+  const saving = useMutation({ mutationFn: save, onError: Feel.refused });
+  const abandoning = useMutation({ mutationFn: abandon });
+  const abandoned = abandoning.isSuccess || abandoning.isError;
+
+  // A new article simply waits on the device. An unsaved change would look saved, so that asks.
+  const [askingToLeave, setAskingToLeave] = useState(false);
+  const mustAsk = hasWork && (!!original || !isKept);
+  usePreventRemove(mustAsk && !saving.data && !abandoned, () => setAskingToLeave(true));
+  useEffect(() => {
+    if (saving.data) leaveSaved(saving.data);
+    else if (abandoned) goBack();
+  }, [saving.data, abandoned]);
+
+  const close = () => {
+    if (hasWork && !mustAsk) showToast(ComposerText.kept);
+    goBack();
+  };
+
+  const body = useRef<ComponentRef<typeof TextInput>>(null);
+  const [triedEmpty, setTriedEmpty] = useState(false);
+  const problems = problemsOf(manuscript, family, today);
+  const submit = () => {
+    if (!problems.empty) return saving.mutate();
+    setTriedEmpty(true);
+    body.current?.focus();
+  };
+
+  const footer = (
+    <>
+      {saving.isError && <ErrorText message={DraftText.notStored} />}
+      {!saving.isError && !isKept && <ErrorText message={ComposerText.notKept} />}
+      <Button
+        label={CommonText.save}
+        busy={saving.isPending || saving.isSuccess}
+        disabled={picker.preparing || problems.tooLong || problems.recorderGone || !!problems.date}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ScreenHeader
+        title={ComposerText.title[original ? 'edit' : 'new']}
+        exit="close"
+        onExit={close}
+      />
+      <FormBody footer={footer}>
+        <ChoiceTabs
+          labels={ComposerText.types}
+          value={form.type}
+          onChange={(type) => change({ type })}
+        />
+        {restored && <RestoredNote onStartOver={startOver} />}
+        <PhotoField photo={form.photo} picker={picker} onRemove={() => change({ photo: null })} />
+        {form.type === 'event' && (
+          <EventFields manuscript={manuscript} problems={problems} onChange={change} />
+        )}
+        <WordFields
+          form={form}
+          bodyMissing={triedEmpty && problems.empty}
+          bodyRef={body}
+          onHeadlineDone={() => body.current?.focus()}
+          onChange={change}
+        />
+      </FormBody>
+      {askingToLeave && !abandoned && (
+        <ConfirmSheet
+          {...ComposerText.leave}
+          onConfirm={abandoning.mutate}
+          onClose={() => setAskingToLeave(false)}
+        />
+      )}
+    </>
+  );
+};
