@@ -2,6 +2,7 @@
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
@@ -21,6 +22,9 @@ export const toInstant = (timestamp: string): Instant => parseISO(timestamp).toI
 
 /** The day that a date's local fields read. */
 export const toDay = (date: Date): Day => formatISO(date, { representation: 'date' });
+
+/** Whether text from outside, such as a link, names a real day. */
+export const isDay = (text: string) => /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 
 /** A date whose local fields read what a wall clock in the zone showed at that moment. */
 export const wallClock = (instant: Instant, timeZone: string) =>

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Touch } from '@/components/ui/touch';
 import { Type, type Tone } from '@/components/ui/type';
+import type { IconName } from '@/constants/icons';
 import { Color, Size, Space } from '@/constants/theme';
 
 type Props = {
   label: string;
   detail?: string;
   tone?: Tone;
+  /** Leads a row that is a button. */
+  icon?: IconName;
   /** Makes the whole row a button. */
   onPress?: () => void;
   /** A control at the end of a row that is not itself a button. */
@@ -17,7 +20,7 @@ type Props = {
 };
 
 /** One ruled line of a Section. */
-export const Row = ({ label, detail, tone, onPress, children }: Props) => {
+export const Row = ({ label, detail, tone, icon, onPress, children }: Props) => {
   const words = (
     <View style={styles.words}>
       <Type kind="strong" tone={tone} style={styles.line}>
@@ -32,6 +35,7 @@ export const Row = ({ label, detail, tone, onPress, children }: Props) => {
   );
   return onPress ? (
     <Touch onPress={() => onPress()} style={styles.row}>
+      {icon && <Icon name={icon} />}
       {words}
       <Icon name="forward" size={20} color={Color.textSecondary} />
     </Touch>
