@@ -1,4 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { existsSync } = require('node:fs');
+const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 
@@ -6,5 +8,20 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+const STORE = path.join(__dirname, 'lib', 'purchases', 'billing.ts');
+const TEST_STORE = path.join(__dirname, 'dev', 'billing', 'fake-billing.ts');
+
+// The app never imports the test store, so this is its only way into a bundle.
+const wantsTestStore = ({ dev }) => {
+  const setting = process.env.HOMEFOLD_FAKE_BILLING;
+  return setting ? setting === '1' : dev && existsSync(TEST_STORE);
+};
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const found = context.resolveRequest(context, name, platform);
+  const swap = found.filePath === STORE && wantsTestStore(context);
+  return swap ? { ...found, filePath: TEST_STORE } : found;
+};
 
 module.exports = config;

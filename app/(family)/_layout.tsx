@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { DraftCourier } from '@/components/articles/draft-courier';
 import { FamilyGate } from '@/components/family/family-gate';
+import { ReceiptCourier } from '@/components/purchases/receipt-courier';
 import { Duration } from '@/constants/theme';
 
 // It only moves like a modal: on iOS, a real one would cover the toasts.
@@ -14,6 +15,7 @@ const FamilyLayout = () => (
       <Stack.Screen name="write" options={RISING} />
     </Stack>
     <DraftCourier />
+    <ReceiptCourier />
   </FamilyGate>
 );
 
