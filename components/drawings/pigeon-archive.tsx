@@ -8,7 +8,7 @@ import { Legs, Pigeon } from './pigeon';
 /** Keeping an empty box file warm. */
 export const PigeonArchive = ({ width }: DrawingProps) => (
   <Drawing width={width}>
-    <Placed x={42} y={-6} scale={0.68}>
+    <Placed x={42} y={-3.3} scale={0.68}>
       <Legs />
       <Pigeon />
     </Placed>

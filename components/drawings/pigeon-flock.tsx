@@ -6,10 +6,10 @@ import { FEET, Legs, Pigeon } from './pigeon';
 const SHEET = { width: 320, height: 130 };
 const WIRE = 120;
 const BIRDS = [
-  { x: -4, scale: 0.78, mirrored: false },
-  { x: 94, scale: 0.48, mirrored: false },
-  { x: 234, scale: 0.4, mirrored: true },
-  { x: 324, scale: 0.72, mirrored: true },
+  { x: -5, scale: 0.74, mirrored: false },
+  { x: 97, scale: 0.45, mirrored: false },
+  { x: 229, scale: 0.38, mirrored: true },
+  { x: 325, scale: 0.7, mirrored: true },
 ];
 
 /** A family on a wire, the young between their parents. */

@@ -37,7 +37,7 @@ const renderFolder = async (folder: string, save: Save) => {
 const saveSample: Save = (image, name) =>
   image
     .removeAlpha()
-    .webp({ quality: 66, effort: 6, smartSubsample: true })
+    .webp({ quality: 60, effort: 6, smartSubsample: true })
     .toFile(`assets/samples/${name}.webp`);
 
 const saveIdentity: Save = (image, name) => {
