@@ -38,7 +38,9 @@ create table private.settings (
   -- Where the schedule finds the Edge Functions, such as https://<project>.supabase.co.
   project_url text,
   schedule_secret text not null default encode(extensions.gen_random_bytes(32), 'hex'),
-  accepts_fake_receipts boolean not null default false
+  accepts_fake_receipts boolean not null default false,
+  -- How far through the bucket the sweep for stray photos has got.
+  last_swept_id uuid not null default '00000000-0000-0000-0000-000000000000'
 );
 
 alter table private.settings enable row level security;

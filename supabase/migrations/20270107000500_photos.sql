@@ -30,6 +30,14 @@ language sql immutable set search_path = '' as $$
   select array_remove(array[p_photo_key, replace(p_photo_key, '.jpg', '-small.jpg')], null)
 $$;
 
+create function private.is_photo_in_use(p_name text) returns boolean
+language sql stable security definer set search_path = '' as $$
+  select exists (
+    select from public.posts
+    where id = private.post_id_of(p_name) and p_name = any (private.files_of(photo_key))
+  )
+$$;
+
 -- The files of a family, or of one of its posts.
 create function private.files_in(p_family_id uuid, p_post_id uuid default null)
 returns table (id uuid, name text, owner_id text)
@@ -97,21 +105,33 @@ begin
   );
 end $$;
 
--- Discards files that no post refers to. The day's grace lets a post follow its upload.
-create function private.discard_stray_photos() returns void
-language sql set search_path = '' as $$
-  select private.discard_files(
+-- Discards files that no post refers to. The day's grace lets a post follow its upload. Each call
+-- looks at the next batch of the bucket, so its cost does not grow with the bucket.
+create function private.discard_stray_photos(p_batch_size integer default 10000) returns void
+language plpgsql set search_path = '' as $$
+declare
+  v_batch uuid[] := array(
+    select id from storage.objects
+    where bucket_id = 'photos' and id > (select last_swept_id from private.settings)
+    order by id
+    limit p_batch_size
+  );
+begin
+  perform private.discard_files(
     array(
       select id from storage.objects
-      where bucket_id = 'photos'
+      where id = any (v_batch)
         and created_at < now() - interval '1 day'
-        and not exists (
-          select from public.posts where photo_key = replace(objects.name, '-small.jpg', '.jpg')
-        )
+        and not private.is_photo_in_use(name)
     ),
     null
-  )
-$$;
+  );
+  if cardinality(v_batch) = p_batch_size then
+    update private.settings set last_swept_id = v_batch[p_batch_size] where only_row;
+  else
+    update private.settings set last_swept_id = default where only_row;
+  end if;
+end $$;
 
 -- The next files to remove: those that one person discarded, or anyone's. Files that have gone
 -- since the last call leave the list.
@@ -137,14 +157,6 @@ language sql stable security definer set search_path = '' as $$
     and not exists (
       select from public.posts where id = private.post_id_of(p_name) and author_id <> auth.uid()
     )
-$$;
-
-create function private.is_photo_in_use(p_name text) returns boolean
-language sql stable security definer set search_path = '' as $$
-  select exists (
-    select from public.posts
-    where id = private.post_id_of(p_name) and p_name = any (private.files_of(photo_key))
-  )
 $$;
 
 create policy "Members add photos to their own posts" on storage.objects

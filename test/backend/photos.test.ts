@@ -26,6 +26,13 @@ beforeEach(async () => {
 
 const sign = (person, key) => person.client.storage.from('photos').createSignedUrl(key, 60);
 
+const sweepWholeBucket = async () => {
+  const midway = `select from private.settings where last_swept_id > lpad('', 32, '0')::uuid`;
+  await sql('update private.settings set last_swept_id = default');
+  do await service.rpc('tidy_up').throwOnError();
+  while ((await sql(midway)).length > 0);
+};
+
 it('serves a photo by signed link, and by no other address', async () => {
   const { photo_key } = await postArticle(ken, familyId, {}, photo);
   const { signedUrl } = (await sign(editor, photo_key)).data;
@@ -113,7 +120,7 @@ it('sweeps day-old files that no post refers to, and lets a late draft upload th
   const onItsWay = await uploadPhoto(ken, familyId, randomUUID(), photo);
 
   // A file that the sweep has listed but not yet removed is as good as gone.
-  await service.rpc('tidy_up').throwOnError();
+  await sweepWholeBucket();
   const sendLate = () => outcome(postArticle(ken, familyId, { id: lateId, ...late }));
   expect(await sendLate()).toBe('photo_missing');
 
