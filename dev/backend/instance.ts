@@ -52,10 +52,14 @@ const stampFile = (port: number) => path.join(instanceFolder(port), 'sources.sha
 const runsCurrentSources = (port: number) =>
   existsSync(stampFile(port)) && readFileSync(stampFile(port), 'utf8') === fingerprintSources();
 
-// Edge Functions are the last part to come up.
+// Passes through an Edge Function, the API and the database. It also makes the API's first request
+// on its own: a local backend finishes setting up then, and fails if two arrive together.
 const answers = (port: number) =>
-  fetch(`http://127.0.0.1:${port}/functions/v1/create-family`, { method: 'POST' }).then(
-    async (response) => (await response.text()).includes('not_signed_in'),
+  fetch(`http://127.0.0.1:${port}/functions/v1/close-issues`, {
+    method: 'POST',
+    headers: { 'x-schedule-secret': 'none' },
+  }).then(
+    async (response) => (await response.text()).includes('not_allowed'),
     () => false,
   );
 
