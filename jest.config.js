@@ -10,6 +10,15 @@ const ES_MODULES = [
   '@shopify/flash-list',
 ];
 
+const SCRIPTS = '\\.[jt]sx?$';
+
+/** Metro handles `import()` itself, so Expo's preset leaves it in, and Jest cannot run it. */
+const withDynamicImports = (platform) => {
+  const [babelJest, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  const plugins = [require.resolve('@babel/plugin-transform-dynamic-import')];
+  return { [SCRIPTS]: [babelJest, { ...options, plugins }] };
+};
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -17,6 +26,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
   setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+  transform: withDynamicImports(platform),
   transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
     (pattern) => pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
   ),

@@ -1,8 +1,14 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-const config = getDefaultConfig(__dirname);
+// Expo's defaults, with ids that match crash reports to source maps, and no unused parts of Sentry.
+const config = getSentryExpoConfig(__dirname, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+  enableSourceContextInDevelopment: false,
+  optionsFile: false,
+});
 
 // A module runs when it is first used, so launch does not pay for screens that are not open.
 config.transformer.getTransformOptions = async () => ({

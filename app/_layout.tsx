@@ -16,7 +16,6 @@ import { backendSettings } from '@/lib/settings';
 export { CrashScreen as ErrorBoundary } from '@/components/account/crash-screen';
 
 void SplashScreen.preventAutoHideAsync();
-void startCrashReports();
 
 const Routes = () => {
   const landing = useLanding();
@@ -38,7 +37,10 @@ const Routes = () => {
 const RootLayout = () => {
   const started = useAppStart();
   useEffect(() => {
-    if (started) SplashScreen.hide();
+    if (!started) return;
+    SplashScreen.hide();
+    // Only now, so that the first screen never waits for Sentry to load.
+    void startCrashReports();
   }, [started]);
 
   if (!started) return null;

@@ -17,6 +17,8 @@ import { useDrawingWidth } from '@/hooks/account/use-drawing-width';
 import { passwordResetFor, sendCode, signInWithCode } from '@/lib/account/sign-in';
 import type { CodeMail } from '@/types/account';
 
+const DRAWING_WIDTH = 140;
+
 /** This form is no route of its own, so Android's back button would otherwise close the app. */
 const useAndroidBack = (onBack: () => void) =>
   useEffect(() => {
@@ -32,7 +34,7 @@ const useAndroidBack = (onBack: () => void) =>
 export const CodeForm = ({ mail, onBack }: { mail: CodeMail; onBack: () => void }) => {
   const isReset = mail.purpose === 'reset';
   const { title, action } = CodeText.purposes[mail.purpose];
-  const drawingWidth = useDrawingWidth(140);
+  const drawingWidth = useDrawingWidth(DRAWING_WIDTH);
   const [code, setCode] = useState('');
   const [password, setPassword] = useState('');
   const [resetPassword] = useState(() => passwordResetFor(mail.email));

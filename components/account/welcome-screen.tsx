@@ -18,9 +18,11 @@ import { useArrival } from '@/hooks/account/use-arrival';
 import { useDrawingWidth } from '@/hooks/account/use-drawing-width';
 import type { CodeMail } from '@/types/account';
 
+const MARK_WIDTH = 176;
+
 export const WelcomeScreen = () => {
   const { expired, inviteCode } = useArrival();
-  const markWidth = useDrawingWidth(168);
+  const markWidth = useDrawingWidth(MARK_WIDTH);
   const [email, setEmail] = useState('');
   const [mail, setMail] = useState<CodeMail | null>(null);
 

@@ -8,11 +8,13 @@ import { Type } from '@/components/ui/type';
 import { Face } from '@/constants/fonts';
 import { InviteText } from '@/constants/strings/family';
 import { Color, Size, Space } from '@/constants/theme';
+import { useLargeText } from '@/hooks/use-large-text';
 
 const LEAST_HEIGHT = 128;
 const STUB_SHARE = 0.27;
+const BARE_STUB = 30;
 const NOTCH = 9;
-const LARGEST_CODE = 36;
+const LARGEST_CODE = 44;
 const TRACKING = 2;
 /** The most that a character takes, as a share of the font size. Only M and W are wide. */
 const CHARACTER_WIDTH = { usual: 0.8, wide: 1.15 };
@@ -45,7 +47,9 @@ type Props = { code: string; note: string; expired: boolean };
 export const InviteCard = ({ code, note, expired }: Props) => {
   const width = useContentWidth();
   const [height, setHeight] = useState(LEAST_HEIGHT);
-  const stub = Math.round(width * STUB_SHARE);
+  // With large text, the pigeon gives up its room to the code.
+  const largeText = useLargeText();
+  const stub = largeText ? BARE_STUB : Math.round(width * STUB_SHARE);
   const fontSize = codeSize(code, width - stub - 2 * Space.md);
 
   return (
@@ -64,7 +68,7 @@ export const InviteCard = ({ code, note, expired }: Props) => {
         </Svg>
       </View>
       <View style={[styles.stub, { width: stub }]}>
-        <PigeonInvite width={stub - Space.gutter} />
+        {!largeText && <PigeonInvite width={stub - Space.gutter} />}
       </View>
       <View style={styles.face}>
         <Type kind="label" tone="secondary" centred>
@@ -77,7 +81,7 @@ export const InviteCard = ({ code, note, expired }: Props) => {
         >
           {code}
         </Text>
-        <Type tone={expired ? 'error' : 'secondary'} centred>
+        <Type kind={largeText ? 'small' : 'body'} tone={expired ? 'error' : 'secondary'} centred>
           {note}
         </Type>
       </View>

@@ -2,13 +2,16 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FullFamilyNotice } from '@/components/family/full-family-notice';
 import { InviteCard } from '@/components/family/invite-card';
 import { InviteQrSheet } from '@/components/family/invite-qr-sheet';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ErrorText } from '@/components/ui/error-text';
+import { useContentWidth } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { showToast } from '@/components/ui/toasts';
+import type { IconName } from '@/constants/icons';
 import { InviteText } from '@/constants/strings/family';
 import { Space } from '@/constants/theme';
 import { useFamily } from '@/hooks/family/use-family';
@@ -22,6 +25,9 @@ import { Feel } from '@/lib/haptics';
 import { dayLabel } from '@/press/copy/dates';
 import type { Invite } from '@/types/family';
 
+/** The least width in which the three lesser buttons share a line with their icons. */
+const ROOM_FOR_ICONS = 320;
+
 const { regenerate, qr } = InviteText;
 
 const copy = async (text: string, confirmation: string) => {
@@ -33,6 +39,7 @@ const copy = async (text: string, confirmation: string) => {
 export const InviteSection = ({ invite: { code, expiresAt } }: { invite: Invite }) => {
   const { paperName, timeZone } = useFamily().family;
   const expired = useHasPassed(expiresAt);
+  const width = useContentWidth();
   const [sheet, setSheet] = useState<'qr' | 'regenerate' | null>(null);
   const { mutate, reset, isPending, error } = useFamilyChange(regenerateInvite, {
     onDone: () => {
@@ -51,10 +58,12 @@ export const InviteSection = ({ invite: { code, expiresAt } }: { invite: Invite 
     if (!(await shareMessage(message))) await copy(message, InviteText.messageCopied);
   };
 
+  const ifRoom = (icon: IconName) => (width >= ROOM_FOR_ICONS ? icon : undefined);
   const validUntil = InviteText.validUntil(dayLabel(dayIn(timeZone, expiresAt)));
   return (
     <Section title={InviteText.title} ruled={false}>
       <InviteCard code={code} expired={expired} note={expired ? InviteText.expired : validUntil} />
+      <FullFamilyNotice />
       {expired ? (
         <View style={styles.actions}>
           <ErrorText message={error && messageOf(error)} />
@@ -66,14 +75,19 @@ export const InviteSection = ({ invite: { code, expiresAt } }: { invite: Invite 
           <View style={styles.lesser}>
             <Button
               look="plain"
-              icon="copy"
+              icon={ifRoom('copy')}
               label={InviteText.copy}
               onPress={() => copy(code, InviteText.copied)}
             />
-            <Button look="plain" icon="qr" label={qr.action} onPress={() => setSheet('qr')} />
             <Button
               look="plain"
-              icon="again"
+              icon={ifRoom('qr')}
+              label={qr.action}
+              onPress={() => setSheet('qr')}
+            />
+            <Button
+              look="plain"
+              icon={ifRoom('again')}
               label={regenerate.action}
               onPress={() => setSheet('regenerate')}
             />

@@ -16,7 +16,7 @@ export const LeaveSheet = ({ onClose }: { onClose: () => void }) => {
 
   return (
     <ConfirmSheet
-      title={LeavingText.title(family.paperName)}
+      title={LeavingText.title}
       body={paragraphs.filter(Boolean).join('\n\n')}
       confirmLabel={isLast ? LeavingText.confirmLast : LeavingText.confirm}
       busy={isPending}

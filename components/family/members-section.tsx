@@ -28,7 +28,7 @@ const RemovalSheet = ({ member, onClose }: { member: Member; onClose: () => void
   return (
     <ConfirmSheet
       title={removal.title(member.displayName)}
-      body={removal.body(member.displayName)}
+      body={removal.body}
       confirmLabel={removal.confirm}
       busy={isPending}
       error={error}

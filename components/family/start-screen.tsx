@@ -7,7 +7,6 @@ import { CreateForm } from '@/components/family/create-form';
 import { JoinForm } from '@/components/family/join-form';
 import { ChoiceTabs } from '@/components/ui/choice-tabs';
 import { FormBody } from '@/components/ui/form-body';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Type } from '@/components/ui/type';
 import { StartText } from '@/constants/strings/family';
@@ -15,12 +14,14 @@ import { Space } from '@/constants/theme';
 import { useArrival } from '@/hooks/account/use-arrival';
 import { useDrawingWidth } from '@/hooks/account/use-drawing-width';
 
+const FLOCK_WIDTH = 280;
+
 type Mode = keyof typeof StartText.modes;
 
 /** Family choice. It holds what is typed, so that nothing is lost by looking at the other tab. */
 export const StartScreen = () => {
   const { inviteCode, wasMember } = useArrival();
-  const flockWidth = useDrawingWidth(280);
+  const flockWidth = useDrawingWidth(FLOCK_WIDTH);
   const [mode, setMode] = useState<Mode>(inviteCode || wasMember ? 'join' : 'create');
   const [typed, setTyped] = useState({ paperName: '', displayName: '', code: inviteCode ?? '' });
   const Form = mode === 'create' ? CreateForm : JoinForm;
@@ -31,13 +32,12 @@ export const StartScreen = () => {
         <View style={styles.heading}>
           {flockWidth > 0 && <PigeonFlock width={flockWidth} />}
           <Type kind="headline" role="heading" centred style={styles.title}>
-            {StartText.title}
+            {wasMember ? StartText.removed.title : StartText.title}
           </Type>
           <Type kind="aside" tone="secondary" centred>
-            {StartText.intro[mode]}
+            {wasMember ? StartText.removed.intro : StartText.intro[mode]}
           </Type>
         </View>
-        {wasMember && <Notice {...StartText.removed} />}
         <ChoiceTabs labels={StartText.modes} value={mode} onChange={setMode} />
         <Form typed={typed} onType={(change) => setTyped((before) => ({ ...before, ...change }))} />
         <AccountFooter />

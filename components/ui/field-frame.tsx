@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: Space.sm,
     marginBottom: Space.xs,
     borderBottomWidth: Size.thinRule,
     borderBottomColor: Color.fieldLine,

@@ -6,6 +6,7 @@ import { Touch } from '@/components/ui/touch';
 import { Type, type Tone } from '@/components/ui/type';
 import type { IconName } from '@/constants/icons';
 import { Color, Size, Space } from '@/constants/theme';
+import { useLargeText } from '@/hooks/use-large-text';
 
 type Props = {
   label: string;
@@ -21,8 +22,9 @@ type Props = {
 
 /** One ruled line of a Section. */
 export const Row = ({ label, detail, tone, icon, onPress, children }: Props) => {
+  const stacked = useLargeText() && !!children;
   const words = (
-    <View style={styles.words}>
+    <View style={stacked ? styles.fullWidth : styles.words}>
       <Type kind="strong" tone={tone} style={styles.line}>
         {label}
       </Type>
@@ -40,7 +42,7 @@ export const Row = ({ label, detail, tone, icon, onPress, children }: Props) => 
       <Icon name="forward" size={20} color={Color.textSecondary} />
     </Touch>
   ) : (
-    <View style={styles.row}>
+    <View style={[styles.row, stacked && styles.stacked]}>
       {words}
       {children}
     </View>
@@ -57,7 +59,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: Size.thinRule,
     borderBottomColor: Color.divider,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
   words: { flex: 1 },
+  fullWidth: { alignSelf: 'stretch' },
   // A name in a right-to-left script still lines up with the rest.
   line: { textAlign: 'left' },
 });

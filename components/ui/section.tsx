@@ -34,7 +34,7 @@ export const Section = ({ title, note, ruled = true, children }: Props) => (
 
 const styles = StyleSheet.create({
   ruled: { paddingTop: Space.xxl },
-  open: { paddingTop: Space.md },
+  open: { paddingTop: Space.lg, gap: Space.xs },
   heading: { flexDirection: 'row', gap: Space.md, paddingBottom: Space.sm },
   title: { flex: 1 },
 });

@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     paddingLeft: Space.gutter,
     paddingRight: Space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, paddingVertical: Space.sm },
   section: { gap: Space.md, paddingHorizontal: Space.gutter, paddingBottom: Space.lg },
 });

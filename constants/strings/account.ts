@@ -3,7 +3,7 @@ import { FailureText } from '@/constants/strings/failures';
 import type { CodePurpose, SignInProblem } from '@/types/account';
 
 export const WelcomeText = {
-  tagline: "Your family's week, on the front page.",
+  tagline: 'Your family’s week, on\u00a0the\u00a0front\u00a0page.',
   modes: { signIn: 'Sign in', signUp: 'Create account' },
   email: 'E-mail',
   password: 'Password',
@@ -31,7 +31,7 @@ export const CodeText = {
   } satisfies Record<CodePurpose, unknown>,
   sentTo: 'We sent a code to',
   // Auth does not say whether an address has an account when asked for a reset.
-  maybeSentTo: 'If it has an account, we sent a code to',
+  maybeSentTo: 'If it has an account, we\u00a0sent\u00a0a\u00a0code\u00a0to',
   code: 'Code',
   noMail: 'Nothing after a minute? Look in your spam folder.',
   resend: 'Send a new code',
@@ -72,6 +72,6 @@ export const AccountText = {
 
 export const CrashText = {
   title: 'The press has jammed',
-  body: 'Something went wrong in Homefold. Your articles are safe, even those still waiting to send.',
+  body: 'Something went wrong. Your articles are safe, sent or not.',
   action: 'Try again',
 };

@@ -14,7 +14,7 @@ export const NameText = {
 };
 
 export const StartText = {
-  title: 'Every family has news',
+  title: 'Every family has\u00a0news',
   modes: { create: 'Create newspaper', join: 'Join with code' },
   intro: {
     create: "Start a paper and you're its editor.",
@@ -26,9 +26,9 @@ export const StartText = {
   codeHint: `${INVITE_CODE_LENGTH} letters and digits`,
   wrongLength: `That code is invalid. An invite code has ${INVITE_CODE_LENGTH} letters and digits.`,
   removed: {
-    label: 'No longer a member',
-    message:
-      'Your editor removed you from the family, or you left on another device. Your articles stay in its paper. To go back, ask for a new code.',
+    title: 'No longer a member',
+    intro:
+      'Your editor removed you, or you left on another device. To go back, ask for a new invite code.',
   },
 };
 
@@ -37,7 +37,7 @@ export const InviteText = {
   code: 'Invite code',
   validUntil: (day: string) => `Valid until ${day}`,
   expired: 'This code has expired',
-  askEditor: (editor: string) => `To bring someone in, ask ${editor} for the invite code.`,
+  askEditor: (editor: string) => `To invite someone, ask ${editor} for the code.`,
   share: 'Share invite',
   message: (paperName: string, code: string, link: string) =>
     `Come and write for ${paperName}, our family newspaper. In Homefold, choose "Join with code" and enter ${code}, or open ${link}`,
@@ -77,8 +77,7 @@ export const MembersText = {
     action: 'Remove',
     spoken: (name: string) => `Remove ${name}`,
     title: (name: string) => `Remove ${name}?`,
-    body: (name: string) =>
-      `${name} will no longer be able to read or write the paper. Their articles stay in it. The invite code changes too, so the old one can't be used to come back.`,
+    body: "They will no longer be able to read or write the paper. Their articles stay in it. The invite code changes too, so the old one can't be used to come back.",
     confirm: 'Remove from family',
     done: (name: string) => `${name} was removed, and the invite code is new.`,
   },
@@ -86,7 +85,7 @@ export const MembersText = {
 
 export const LeavingText = {
   action: 'Leave family',
-  title: (paperName: string) => `Leave ${paperName}?`,
+  title: 'Leave the family?',
   body: "Your articles stay in the paper, but you won't be able to read it. To come back, you will need an invite code.",
   handOver: (name: string) => `${name} becomes the editor.`,
   lastMember: (paperName: string) =>

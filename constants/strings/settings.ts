@@ -6,19 +6,19 @@ export const SettingsText = {
   rename: {
     paperName: {
       title: 'Rename paper',
-      note: 'The new name goes on every issue, back issues too.',
+      note: 'Back issues take the new name too.',
       done: 'The paper is renamed.',
     },
     displayName: {
       title: 'Change your name',
-      note: 'It is printed with all your articles in this paper.',
+      note: 'It is printed with all your articles.',
       done: 'Your name is changed.',
     },
   },
   design: {
     label: 'Default design',
     note: "Each new week starts in this design, and this week's issue changes to it now.",
-    done: 'Done',
+    done: (design: string) => `The default design is now ${design}.`,
   },
   closing: {
     label: 'The week closes',

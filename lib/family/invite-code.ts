@@ -1,6 +1,6 @@
 import { INVITE_CODE_LENGTH } from '@/constants/limits';
 
-const IN_A_LINK = /\bJOIN\/([A-Z0-9]+)/;
+const IN_A_LINK = /\/JOIN\/([A-Z0-9]+)/;
 
 /**
  * The code in what was typed or pasted, which may be a link or the whole invitation. Case, spaces,

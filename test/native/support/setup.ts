@@ -10,12 +10,6 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
-jest.mock('@sentry/react-native', () => ({
-  init: jest.fn(),
-  setUser: jest.fn(),
-  captureException: jest.fn(),
-  wrap: (c) => c,
-}));
 jest.mock('expo-notifications', () => jest.requireActual('@/test/native/support/notifications'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
