@@ -2,16 +2,20 @@ import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 
 import { FailureText } from '@/constants/strings/failures';
 
-/** Sentry also makes frames out of the page's address, and out of links in an error's message. */
+/** Sentry also makes frames out of the page's address, which may hold an invite code. */
 const isInOurCode = ({ filename = '' }: StackFrame) =>
   /^app:\/\/\/[\w./@-]+\.(js|tsx?|bundle|jsbundle)$/.test(filename);
+
+/** A line of the message that reads like a frame becomes one, with its words as the function. */
+const withoutWordsOf = (message: string) => (frame: StackFrame) =>
+  message.includes(frame.function ?? '') ? { ...frame, function: undefined } : frame;
 
 const reducedException = ({ type, value = '', mechanism, stacktrace }: Exception): Exception => ({
   type,
   // A message can quote anything, so only the app's own failure codes are let through.
   value: Object.hasOwn(FailureText, value) ? value : undefined,
   mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-  stacktrace: { frames: stacktrace?.frames?.filter(isInOurCode) },
+  stacktrace: { frames: stacktrace?.frames?.filter(isInOurCode).map(withoutWordsOf(value)) },
 });
 
 /** Builds the report afresh from fields known to be safe, so that nothing new can slip into it. */
