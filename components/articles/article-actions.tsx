@@ -48,7 +48,7 @@ export const ArticleActions = ({ article }: { article: Article }) => {
         icon="bin"
         label={DetailText.delete}
         onPress={() => setAsking(true)}
-        style={styles.action}
+        style={isAuthor && styles.action}
       />
       {asking && (
         <ConfirmSheet
@@ -64,6 +64,7 @@ export const ArticleActions = ({ article }: { article: Article }) => {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'flex-end',
     gap: Space.md,
     paddingHorizontal: Space.gutter,
     paddingVertical: Space.md,

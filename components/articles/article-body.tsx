@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ArticlePhoto } from '@/components/articles/article-photo';
 import { Button } from '@/components/ui/button';
@@ -17,11 +17,12 @@ import { fullDayLabel, fullTimeLabel } from '@/lib/articles/time-labels';
 import { headlineOf } from '@/press/copy/headline';
 import type { Article, ArticleEvent, Photo } from '@/types/articles';
 
-/** Of the window's height, so that the first lines show under a tall photo. */
-const PHOTO_SHARE = 0.56;
+/** Height over width. An ordinary portrait fills the column, and anything taller is narrowed. */
+const TALLEST = 4 / 3;
 
 const WholePhoto = ({ photo, label }: { photo: Photo; label: string }) => {
-  const size = fitPhoto(photo, useContentWidth(), useWindowDimensions().height * PHOTO_SHARE);
+  const width = useContentWidth();
+  const size = fitPhoto(photo, width, width * TALLEST);
   // The small copy shows first, and is all there is of a photo that was never opened while online.
   const copies = [usePhoto(photo, 'small'), usePhoto(photo, 'full')];
   if (copies.every(({ failed }) => failed)) {
@@ -103,5 +104,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: Size.thinRule,
     borderBottomColor: Color.divider,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ArticlePhoto } from '@/components/articles/article-photo';
 import { DraftLabel } from '@/components/articles/draft-label';
 import { FailedDraft } from '@/components/articles/failed-draft';
+import { Icon } from '@/components/ui/icon';
 import { Touch } from '@/components/ui/touch';
 import { Type } from '@/components/ui/type';
 import { PaperText } from '@/constants/strings/paper';
@@ -41,15 +42,14 @@ const Row = ({ article, draft, time }: Entry & { time: string }) => {
             {article.body.replace(/\s*\n\s*/g, ' ')}
           </Type>
           <Type kind="label" tone="secondary" style={styles.byline}>
-            {article.authorName} · {time}
+            {article.authorName}&nbsp;· {time.replaceAll(' ', '\u00a0')}
           </Type>
         </View>
         {article.photo && (
-          <ArticlePhoto
-            photo={article.photo}
-            size="small"
-            style={stacked ? styles.banner : styles.thumbnail}
-          />
+          <View style={[styles.frame, stacked ? styles.banner : styles.thumbnail]}>
+            <Icon name="picture" color={Color.fieldLine} />
+            <ArticlePhoto photo={article.photo} size="small" style={styles.photo} />
+          </View>
         )}
       </Touch>
       {/* The list recycles rows, and the key stops one draft's open question passing to another. */}
@@ -73,6 +73,8 @@ const styles = StyleSheet.create({
   words: { gap: 2 },
   beside: { flex: 1 },
   byline: { marginTop: Space.xs },
+  frame: { alignItems: 'center', justifyContent: 'center', backgroundColor: Color.wash },
+  photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
   thumbnail: { width: THUMBNAIL, height: THUMBNAIL },
   banner: { width: '100%', aspectRatio: 2 },
 });

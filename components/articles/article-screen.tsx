@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ArticleActions } from '@/components/articles/article-actions';
@@ -6,6 +6,7 @@ import { ArticleBody } from '@/components/articles/article-body';
 import { DraftLabel } from '@/components/articles/draft-label';
 import { FailedDraft } from '@/components/articles/failed-draft';
 import { MissingArticle } from '@/components/articles/missing-article';
+import { Button } from '@/components/ui/button';
 import { Rule } from '@/components/ui/rule';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -40,6 +41,15 @@ export const ArticleScreen = () => {
           <Rule weight="thick" />
           {entry.draft && <DraftNews draft={entry.draft} />}
           <ArticleBody article={entry.article} />
+          {!entry.draft && (
+            <Button
+              look="plain"
+              icon="paper"
+              label={DetailText.inIssue}
+              onPress={() => router.dismissTo(`/issues/${entry.article.weekStart}`)}
+              style={styles.issueLink}
+            />
+          )}
         </ScrollView>
       ) : (
         <MissingArticle isGone={isGone} query={query} />
@@ -51,6 +61,7 @@ export const ArticleScreen = () => {
 
 const styles = StyleSheet.create({
   content: { gap: Space.lg, paddingHorizontal: Space.gutter, paddingBottom: Space.xl },
+  issueLink: { alignSelf: 'flex-start' },
   news: {
     paddingBottom: Space.lg,
     borderBottomWidth: Size.thinRule,

@@ -21,8 +21,9 @@ import { useManuscript } from '@/hooks/articles/use-manuscript';
 import { usePhotoPicker } from '@/hooks/articles/use-photo-picker';
 import { useFamily } from '@/hooks/family/use-family';
 import { useToday } from '@/hooks/family/use-today';
-import { problemsOf } from '@/lib/articles/article-form';
+import { articleOf, problemsOf } from '@/lib/articles/article-form';
 import { Feel } from '@/lib/haptics';
+import { headlineOf } from '@/press/copy/headline';
 import type { Manuscript } from '@/types/drafts';
 
 const leaveSaved = ({ isNew }: { isNew: boolean }) => {
@@ -35,7 +36,7 @@ const leaveSaved = ({ isNew }: { isNew: boolean }) => {
 type Props = { opening: Manuscript; restored: boolean };
 
 export const Composer = ({ opening, restored }: Props) => {
-  const { family } = useFamily();
+  const writer = useFamily();
   const today = useToday();
   const { manuscript, hasWork, isKept, change, keep, save, abandon, startOver } =
     useManuscript(opening);
@@ -66,7 +67,7 @@ export const Composer = ({ opening, restored }: Props) => {
 
   const body = useRef<ComponentRef<typeof TextInput>>(null);
   const [triedEmpty, setTriedEmpty] = useState(false);
-  const problems = problemsOf(manuscript, family, today);
+  const problems = problemsOf(manuscript, writer.family, today);
   const submit = () => {
     if (!problems.empty) return saving.mutate();
     setTriedEmpty(true);
@@ -106,6 +107,7 @@ export const Composer = ({ opening, restored }: Props) => {
         )}
         <WordFields
           form={form}
+          standingHeadline={headlineOf(articleOf(manuscript, writer))}
           bodyMissing={triedEmpty && problems.empty}
           bodyRef={body}
           onHeadlineDone={() => body.current?.focus()}

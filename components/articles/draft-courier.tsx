@@ -12,9 +12,10 @@ export const DraftCourier = () => {
       if (late) useArticleNews.setState(({ lateCount }) => ({ lateCount: lateCount + 1 }));
       showToast(late ? DraftText.notice.late(useArticleNews.getState().lateCount) : DraftText.sent);
     },
-    onFailure: ({ article }) => {
+    onFailure: ({ article, intent }) => {
       Feel.refused();
-      showToast(DraftText.failed(headlineOf(article)));
+      const outcome = intent === 'delete' ? DraftText.failedDelete : DraftText.state.failed;
+      showToast(DraftText.failed(outcome, headlineOf(article)));
     },
   });
   return null;

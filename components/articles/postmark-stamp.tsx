@@ -58,13 +58,16 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
+    // Below the first row, which is the article itself.
+    paddingTop: WIDTH,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
   envelope: {
     padding: Space.gutter,
-    borderWidth: Size.thinRule,
-    borderColor: Color.divider,
+    borderWidth: Size.thickRule,
+    borderRadius: Space.xs,
+    borderColor: Color.text,
     backgroundColor: Color.sheet,
   },
 });

@@ -7,7 +7,6 @@ export const ComposerText = {
   title: { new: 'Send article', edit: 'Edit article' },
   types: { status: 'Status', event: 'Event' },
   headline: 'Headline',
-  headlineHint: 'Optional',
   body: 'What happened?',
   bodyHint: { status: 'A line or two is plenty.', event: 'Who was there, and how did it go?' },
   bodyMissing: 'Write a line or two first.',
@@ -88,6 +87,7 @@ export const DetailText = {
   title: 'Article',
   by: (name: string) => `By ${name}`,
   at: (day: string, time: string) => `${day} at ${time}`,
+  inIssue: 'See the issue',
   edit: 'Edit',
   delete: 'Delete',
   confirmDelete: {
@@ -120,7 +120,7 @@ export const DraftText = {
   },
   notStored: "This device couldn't store that. Free some space and try again.",
   sent: "Sent. It's in this week's issue.",
-  failed: (headline: string) => `"${headline}" didn't go through. It's in Everyone's articles.`,
+  failed: (outcome: string, headline: string) => `${outcome} "${headline}".`,
   notice: {
     waiting: (count: number) => `${articles(count)} will go out as soon as possible.`,
     failed: (count: number) => `${articles(count)} ${count === 1 ? 'needs' : 'need'} a look.`,

@@ -19,12 +19,15 @@ export const applyToWeek = async (family: Family, { id, article, stillWanted }: 
   const weekStart = (article ?? cachedArticle(family.id, id))?.weekStart;
   if (!weekStart) return;
   const { queryKey } = weekQuery(family, weekStart);
-  const known = queryClient.getQueryData(queryKey) ?? (await fetchWeek(family, weekStart));
+  const known =
+    queryClient.getQueryData(queryKey) ??
+    (await fetchWeek(family, weekStart).catch(() => undefined));
 
   // A fetch that set out before the change would bring back the week without it.
   await queryClient.cancelQueries({ queryKey });
   if (!stillWanted()) return;
   queryClient.setQueryData(queryKey, (week = known) => {
+    if (!week) return undefined;
     const others = week.articles.filter((other) => other.id !== id);
     return { ...week, articles: article ? newestFirst([...others, article]) : others };
   });

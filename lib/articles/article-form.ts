@@ -1,9 +1,6 @@
 // The composer's rules: what a form starts as, what is wrong with it, and the article it makes.
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
-
 import { MaxLength } from '@/constants/limits';
-import { dayIn, now, weekOf } from '@/lib/calendar';
+import { dayIn, isDay, now, weekOf } from '@/lib/calendar';
 import { lengthOf, tidy } from '@/lib/text';
 import type { Article, ArticleEvent } from '@/types/articles';
 import type { Day } from '@/types/calendar';
@@ -68,8 +65,7 @@ export const holdsWork = (manuscript: Manuscript, writer: Writer) => {
 };
 
 export const dateProblem = (date: Day, today: Day) => {
-  const isDay = /^\d{4}-\d\d-\d\d$/.test(date) && isValid(parseISO(date));
-  if (!isDay || date < EARLIEST_EVENT_DATE) return 'incomplete';
+  if (!isDay(date) || date < EARLIEST_EVENT_DATE) return 'incomplete';
   return date > today ? 'future' : null;
 };
 

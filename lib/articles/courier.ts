@@ -1,8 +1,9 @@
 // Works through the queue, one draft at a time, for as long as its writer is signed in.
 import { createStore } from 'zustand/vanilla';
 
-import { FIRST_PAUSE_MS, SEND_ATTEMPTS } from '@/constants/limits';
+import { SEND_ATTEMPTS } from '@/constants/limits';
 import { draftsFor, strand, withContent } from '@/lib/articles/drafts';
+import { createPauses } from '@/lib/articles/pauses';
 import { toArticle } from '@/lib/articles/post-row';
 import { isCorrection, sendDraft } from '@/lib/articles/posts';
 import { takeTurns } from '@/lib/articles/turns';
@@ -67,8 +68,7 @@ const attempt = async (draft: Draft, { accountId, timeZone, onArrival, onFailure
 
 /** Starts sending, and returns a function that stops it. */
 export const startCourier = (round: Round) => {
-  const pauses = new Map<string, ReturnType<typeof setTimeout>>();
-  const pauseKey = ({ article, revision }: Draft) => `${article.id}/${revision}`;
+  const pauses = createPauses(() => void work());
   let busy = false;
   let stopped = false;
 
@@ -76,22 +76,8 @@ export const startCourier = (round: Round) => {
     const { accountId, items } = draftStore.getState();
     if (stopped || !isOnline() || accountId !== round.accountId) return undefined;
     return draftsFor(round.familyId, items.values()).find(
-      (draft) => !draft.failure && !pauses.has(pauseKey(draft)),
+      (draft) => !draft.failure && !pauses.holds(draft),
     );
-  };
-
-  const pause = (draft: Draft) => {
-    const resume = () => {
-      pauses.delete(pauseKey(draft));
-      void work();
-    };
-    const delay = FIRST_PAUSE_MS * 2 ** Math.max(0, draft.attempts - 1);
-    if (!stopped) pauses.set(pauseKey(draft), setTimeout(resume, delay));
-  };
-
-  const endPauses = () => {
-    pauses.forEach((timer) => clearTimeout(timer));
-    pauses.clear();
   };
 
   const sendNext = async () => {
@@ -103,7 +89,8 @@ export const startCourier = (round: Round) => {
     const left = await attempt(draft, round).finally(() =>
       courierStore.setState({ uploadingId: null }),
     );
-    if (left?.revision === draft.revision && !left.failure) pause(left);
+    if (left?.revision === draft.revision && !left.failure && !stopped) pauses.begin(draft);
+    else pauses.forget(draft);
   };
 
   const work = async () => {
@@ -114,7 +101,7 @@ export const startCourier = (round: Round) => {
         await inTurn(sendNext);
       } catch {
         // The device's own storage failed. The draft is as it was, and is safe to send again.
-        pause(due);
+        pauses.begin(due);
       }
     }
     busy = false;
@@ -123,7 +110,7 @@ export const startCourier = (round: Round) => {
   const watchers = [
     draftStore.subscribe(work),
     connectionStore.subscribe(() => {
-      endPauses();
+      pauses.endAll();
       void work();
     }),
   ];
@@ -131,7 +118,7 @@ export const startCourier = (round: Round) => {
 
   return () => {
     stopped = true;
-    endPauses();
+    pauses.endAll();
     watchers.forEach((stop) => stop());
   };
 };
