@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderRouter } from 'expo-router/testing-library';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { queryClient } from '@/hooks/query-client';
 import { connectionStore } from '@/lib/connection';
@@ -16,6 +17,10 @@ export const openApp = async (person, path = '/') => {
   jest.useRealTimers();
   return app;
 };
+
+// Loading a test file blocks for so long that the server closes the last file's connections.
+// Node must see that before it reuses one.
+beforeAll(() => sleep(10));
 
 afterEach(async () => {
   await supabase().auth.signOut({ scope: 'local' });

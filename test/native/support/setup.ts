@@ -14,6 +14,7 @@ jest.mock('expo-notifications', () => jest.requireActual('@/test/native/support/
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
 }));
 
 configure({ asyncUtilTimeout: 20_000 });
