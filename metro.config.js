@@ -10,6 +10,9 @@ const config = getSentryExpoConfig(__dirname, {
   optionsFile: false,
 });
 
+// A web bundle has the app's config compiled in, and the cache would not notice a new DSN.
+config.cacheVersion += process.env.EXPO_PUBLIC_SENTRY_DSN ?? '';
+
 // A module runs when it is first used, so launch does not pay for screens that are not open.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
@@ -24,8 +27,9 @@ const wantsTestStore = ({ dev }) => {
   return setting ? setting === '1' : dev && existsSync(TEST_STORE);
 };
 
+const { resolveRequest } = config.resolver;
 config.resolver.resolveRequest = (context, name, platform) => {
-  const found = context.resolveRequest(context, name, platform);
+  const found = resolveRequest(context, name, platform);
   const swap = found.filePath === STORE && wantsTestStore(context);
   return swap ? { ...found, filePath: TEST_STORE } : found;
 };
