@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,9 @@ import { Color, Size, Space } from '@/constants/theme';
 import { useEntrance } from '@/hooks/use-entrance';
 
 const RISE = 80;
+
+/** How a sheet that is opened from inside another tells that one that it is covered. */
+const CoverContext = createContext<(covered: boolean) => void>(() => {});
 
 type Props = {
   title: string;
@@ -25,12 +28,20 @@ export const Sheet = ({ title, onClose, children, footer }: Props) => {
   const entered = useEntrance();
   const translateY = entered.interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] });
 
+  const [covered, setCovered] = useState(false);
+  const coverParent = use(CoverContext);
+  useEffect(() => {
+    coverParent(true);
+    return () => coverParent(false);
+  }, [coverParent]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <Animated.View style={[styles.scrim, { opacity: entered }]} />
@@ -60,7 +71,7 @@ export const Sheet = ({ title, onClose, children, footer }: Props) => {
             tabIndex={0}
             contentContainerStyle={styles.section}
           >
-            {children}
+            <CoverContext value={setCovered}>{children}</CoverContext>
           </ScrollView>
           {footer && <View style={styles.section}>{footer}</View>}
         </Animated.View>
