@@ -22,8 +22,17 @@ type Mode = keyof typeof StartText.modes;
 export const StartScreen = () => {
   const { inviteCode, wasMember } = useArrival();
   const flockWidth = useDrawingWidth(FLOCK_WIDTH);
-  const [mode, setMode] = useState<Mode>(inviteCode || wasMember ? 'join' : 'create');
-  const [typed, setTyped] = useState({ paperName: '', displayName: '', code: inviteCode ?? '' });
+  const [mode, setMode] = useState<Mode>(wasMember ? 'join' : 'create');
+  const [typed, setTyped] = useState({ paperName: '', displayName: '', code: '' });
+
+  // A link may be opened while this screen is already showing.
+  const [codeTaken, setCodeTaken] = useState<string | null>(null);
+  if (inviteCode && inviteCode !== codeTaken) {
+    setCodeTaken(inviteCode);
+    setTyped({ ...typed, code: inviteCode });
+    setMode('join');
+  }
+
   const Form = mode === 'create' ? CreateForm : JoinForm;
 
   return (

@@ -8,7 +8,7 @@ export const WelcomeText = {
   email: 'E-mail',
   password: 'Password',
   newPassword: 'New password',
-  passwordHint: `At least ${PasswordLength.least} characters`,
+  passwordHint: `${PasswordLength.least}+ characters`,
   show: { label: 'Show', spoken: 'Show password' },
   hide: { label: 'Hide', spoken: 'Hide password' },
   useCode: 'E-mail me a code instead',

@@ -3,12 +3,12 @@ import { INVITE_CODE_LENGTH, MemberLimit } from '@/constants/limits';
 export const NameText = {
   paperName: {
     label: 'Paper name',
-    placeholder: 'Such as The Sunday Herald',
+    placeholder: 'e.g. Sunday Herald',
     missing: 'Give your paper a name.',
   },
   displayName: {
     label: 'Display name',
-    placeholder: 'What your family calls you',
+    placeholder: 'e.g. Grandpa Joe',
     missing: 'Enter the name to print with your articles.',
   },
 };

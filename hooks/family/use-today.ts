@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
 
 import { useFamily } from '@/hooks/family/use-family';
 import { dayIn, now, toInstant, weekOf } from '@/lib/calendar';
@@ -6,30 +6,24 @@ import type { Instant } from '@/types/calendar';
 
 const CHECK_EVERY_MS = 5000;
 
-/** Today in the family's time zone. It turns over at midnight while the app is open. */
-export const useToday = () => {
-  const { timeZone } = useFamily().family;
-  const today = () => dayIn(timeZone);
-  return useQuery({
-    queryKey: ['today', timeZone],
-    queryFn: today,
-    initialData: today,
+/** Something read from the clock, kept up to date while the app is open. */
+const useClockReading = <Reading>(queryKey: QueryKey, read: () => Reading) =>
+  useQuery({
+    queryKey,
+    queryFn: read,
+    initialData: read,
     networkMode: 'always',
     refetchInterval: CHECK_EVERY_MS,
-  }).data;
+  }).data as Reading;
+
+/** Today in the family's time zone. */
+export const useToday = () => {
+  const { timeZone } = useFamily().family;
+  return useClockReading(['today', timeZone], () => dayIn(timeZone));
 };
 
 /** The Monday of the current week. */
 export const useThisWeek = () => weekOf(useToday());
 
-/** Whether a moment has come. It turns true while the app is open. */
-export const useHasPassed = (moment: Instant) => {
-  const hasPassed = () => toInstant(moment) <= now();
-  return useQuery({
-    queryKey: ['passed', moment],
-    queryFn: hasPassed,
-    initialData: hasPassed,
-    networkMode: 'always',
-    refetchInterval: CHECK_EVERY_MS,
-  }).data;
-};
+export const useHasPassed = (moment: Instant) =>
+  useClockReading(['passed', moment], () => toInstant(moment) <= now());

@@ -1,7 +1,9 @@
 import { noteMembership, sessionStore, setAccount } from '@/lib/account/session';
 import { eraseUnsentWork } from '@/lib/articles/unsent-rows';
+import { reminderSchedule } from '@/lib/issues/reminders';
 import { callFunction } from '@/lib/request';
 import { detachedClient, takeTokens } from '@/lib/supabase';
+import { REMINDERS } from '@/types/reminders';
 
 /**
  * Signs out this device at once, and tells the server afterwards. With an expired token and no
@@ -12,6 +14,8 @@ export const signOut = async () => {
   const tokens = await takeTokens();
   setAccount(null);
   void detachedClient(tokens).auth.signOut({ scope: 'local' });
+  // With Settings out of reach, there would be no way to turn these off.
+  void Promise.allSettled(REMINDERS.map((reminder) => reminderSchedule?.remove(reminder)));
 };
 
 export const deleteAccount = async () => {

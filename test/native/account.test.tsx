@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { getAllScheduledNotificationsAsync } from 'expo-notifications';
+import { router } from 'expo-router';
 import { randomUUID } from 'node:crypto';
 import { BackHandler, Platform, Share } from 'react-native';
 
@@ -51,19 +53,23 @@ test('going back from the code form keeps the e-mail', async () => {
   expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(email);
 });
 
-test('an invite link fills in the code', async () => {
+test('an invite link that arrives while the app is open fills in the code', async () => {
   const { inviteCode } = await createFamily(backend);
-  await openApp(await createPerson(backend), `/join/${inviteCode}`);
-  expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue(inviteCode);
+  await openApp(await createPerson(backend));
   await type('Display name', 'Ken');
+  await act(() => router.navigate(`/join/${inviteCode}`));
+  expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue(inviteCode);
   await press('Join newspaper');
   expect(await screen.findByText('No articles yet this week')).toBeOnTheScreen();
 });
 
-test('Settings shares and copies the invite, renames the paper and signs out', async () => {
+test('Settings sets a reminder, shares the invite, renames the paper and signs out', async () => {
   const { editor, inviteCode } = await createFamily(backend);
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await openApp(editor, '/settings');
+
+  await fireEvent(await screen.findByLabelText('Sunday afternoon'), 'valueChange', true);
+  await waitFor(async () => expect(await getAllScheduledNotificationsAsync()).toHaveLength(1));
 
   await press('Share invite');
   expect(share.mock.lastCall[0].message).toContain(`://join/${inviteCode}`);
@@ -78,4 +84,5 @@ test('Settings shares and copies the invite, renames the paper and signs out', a
 
   await press('Sign out');
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  expect(await getAllScheduledNotificationsAsync()).toEqual([]);
 });
