@@ -3,7 +3,7 @@ import { createFamily, familyOf, postArticle } from '@/dev/backend/people';
 import { expectAccessible } from './support/accessibility';
 import { members, row, shownInviteCode } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { button, field, heading, tab, text } from './support/locators';
+import { button, field, heading, tab } from './support/locators';
 
 test('the editor copies, shares, shows and regenerates the invite', async ({
   backend,
