@@ -8,6 +8,9 @@ export const MemberLimit = { free: 6, plan: 20 } as const;
 /** Width of a shared page, in pixels. */
 export const ShareWidth = { standard: 1080, high: 2160 } as const;
 
+/** For the pages of a PDF. It is high because they hold small type. */
+export const PAGE_JPEG_QUALITY = 0.92;
+
 export const PhotoLimits = {
   longestEdge: { full: 2048, small: 640 },
   jpegQuality: 0.8,

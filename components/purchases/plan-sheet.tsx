@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PigeonFlock } from '@/components/drawings/pigeon-flock';
-import { Checkout } from '@/components/purchases/checkout';
+import { PurchaseSheet, type PurchaseSheetProps } from '@/components/purchases/purchase-sheet';
 import { Icon } from '@/components/ui/icon';
-import { Sheet } from '@/components/ui/sheet';
 import { Type } from '@/components/ui/type';
 import type { IconName } from '@/constants/icons';
 import { PlanText } from '@/constants/strings/purchases';
@@ -21,27 +20,14 @@ const Benefit = ({ icon, title, body }: { icon: IconName; title: string; body: s
   </View>
 );
 
-type Props = {
-  onClose: () => void;
-  /** Called in place of `onClose` once the family has the plan. */
-  onOwned: () => void;
-};
-
-export const PlanSheet = ({ onClose, onOwned }: Props) => (
-  <Sheet
-    title={PlanText.title}
-    onClose={onClose}
-    footer={<Checkout productId="family_plan" onOwned={onOwned} />}
-  >
-    <Type kind="aside" tone="secondary">
-      {PlanText.summary}
-    </Type>
+export const PlanSheet = (sheet: PurchaseSheetProps) => (
+  <PurchaseSheet productId="family_plan" text={PlanText} {...sheet}>
     <Benefit icon="picture" {...PlanText.images} />
     <Benefit icon="people" {...PlanText.members} />
     <View style={styles.drawing}>
       <PigeonFlock width={DRAWING_WIDTH} />
     </View>
-  </Sheet>
+  </PurchaseSheet>
 );
 
 const styles = StyleSheet.create({

@@ -4,16 +4,16 @@ const NOT_COMPLETED = "Purchase couldn't be completed";
 
 export const PackText = {
   title: 'Style pack',
-  summary: 'Four more designs for the whole family.',
+  summary: 'Four designs for the whole family.',
   previous: 'Previous sample',
   next: 'Next sample',
-  position: (name: string, place: number, count: number) => `${name} · ${place} of ${count}`,
+  position: (place: number, count: number) => `${place} of ${count}`,
   sample: (name: string) => `Sample page: ${name}`,
 };
 
 export const PlanText = {
   title: 'Family plan',
-  summary: 'One plan covers everyone in your family.',
+  summary: 'One plan for the whole family.',
   images: {
     title: 'High-quality images',
     body: `Pages and PDFs ${ShareWidth.high} pixels wide instead of ${ShareWidth.standard}, sharp enough to print.`,
@@ -31,7 +31,7 @@ export const CheckoutText = {
   renews: (period: string) => `Every ${period}, until you cancel`,
   member: {
     title: 'Ask your editor',
-    body: (editorName: string) => `${editorName} can add this for the whole family.`,
+    body: (editorName: string) => `${editorName} can buy this.`,
   },
   unavailable: {
     title: 'Purchases are not available yet',

@@ -49,7 +49,7 @@ export const ShareText = {
     label: (pages: number) => (pages === 2 ? 'Share both pages' : `Share all ${pages} pages`),
     detail: 'An image for each page',
   },
-  pdf: { label: 'Share as PDF', detail: 'Every page on A4, to print and post' },
+  pdf: { label: 'Share as PDF', detail: 'Every page on A4, to print' },
   preparing: 'On the press',
   progress: (page: number, pages: number) =>
     pages === 1 ? 'Preparing the page' : `Preparing page ${page} of ${pages}`,

@@ -1,0 +1,36 @@
+import { useRef } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
+
+import { PageView } from '@/components/page/page-view';
+import { Color } from '@/constants/theme';
+import type { Drawing } from '@/hooks/issues/use-sharing';
+import { layoutWidthFor } from '@/lib/issues/capture';
+
+/** Lays a page out at its export size, out of sight, and says when it can be captured. */
+export const ExportStage = ({ drawing }: { drawing: Drawing }) => {
+  const { order, index, onDrawn, onMissingPhoto } = drawing;
+  const sheet = useRef<ViewInstance>(null);
+  const width = layoutWidthFor(order.pixelWidth);
+  // A phone reports a photo as loaded just before it puts the photo in its view.
+  const reportDrawn = () => requestAnimationFrame(() => sheet.current && onDrawn(sheet.current));
+
+  return (
+    <View aria-hidden style={styles.wings}>
+      <View ref={sheet} testID="export" collapsable={false} style={[styles.sheet, { width }]}>
+        <PageView
+          key={index}
+          page={order.issue.page(index)}
+          width={width}
+          photoSize="full"
+          onReady={reportDrawn}
+          onError={onMissingPhoto}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  wings: { position: 'absolute', top: -1, left: -1, width: 1, height: 1, overflow: 'hidden' },
+  sheet: { position: 'absolute', top: 1, left: 1, backgroundColor: Color.sheet },
+});

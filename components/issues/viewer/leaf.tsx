@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+
+import { PageView } from '@/components/page/page-view';
+import { Color, Size } from '@/constants/theme';
+import { PAGE_HEIGHT, PAGE_WIDTH, type Page } from '@/press/page';
+
+/** Any wider, and a page's artwork would be taller than the 4096 px that every phone can draw. */
+const MOST_PIXELS = 2880;
+
+type Props = {
+  page: Page;
+  width: number;
+  /** How much an ancestor magnifies it. */
+  zoom: number;
+  onLoaded: () => void;
+  onPressArticle?: (id: string) => void;
+};
+
+/** A page that stays sharp when magnified: it is drawn that much larger, and shrunk to `width`. */
+export const Leaf = memo(({ page, width, zoom, onLoaded, onPressArticle }: Props) => {
+  const drawnWidth = Math.round(Math.min(width * zoom, MOST_PIXELS / PixelRatio.get()));
+  return (
+    <View style={[styles.sheet, { width, height: (width * PAGE_HEIGHT) / PAGE_WIDTH }]}>
+      <View
+        style={[styles.drawing, { width: drawnWidth, transform: [{ scale: width / drawnWidth }] }]}
+      >
+        <PageView
+          page={page}
+          width={drawnWidth}
+          photoSize="full"
+          onReady={onLoaded}
+          onError={onLoaded}
+          onPressArticle={onPressArticle}
+        />
+      </View>
+    </View>
+  );
+});
+Leaf.displayName = 'Leaf';
+
+const styles = StyleSheet.create({
+  sheet: {
+    boxSizing: 'content-box',
+    borderWidth: Size.thinRule,
+    borderColor: Color.divider,
+    backgroundColor: Color.wash,
+  },
+  drawing: { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' },
+});
