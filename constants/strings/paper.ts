@@ -13,6 +13,28 @@ export const PaperText = {
   issueNumber: (number: number) => `No. ${number}`,
   articleCount: (count: number) => `${count} ${count === 1 ? 'article' : 'articles'}`,
   pageOf: (page: number, pages: number) => `Page ${page} of ${pages}`,
+  numberSign: 'No.',
+  by: (name: string) => `By ${name}`,
+  reporter: (name: string) => `Reporter: ${name}`,
+  recordedBy: 'Recorded by',
+  /** "Ken, Yumi and Hana" */
+  names: (names: string[]) =>
+    names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`,
+  allOfUs: 'all of us',
+  writtenBy: (names: string) => `Written this week by ${names}`,
+  reportedBy: (names: string) => `Reported by ${names}`,
+  keptBy: (names: string) => `Pictures and words by ${names}`,
+  pinnedBy: (names: string) => `Pinned up by ${names}`,
+  withLove: (names: string) => `With love from ${names}`,
+  greetings: (names: string) => `Greetings from ${names}`,
+  alsoThisWeek: 'Also this week',
+  newsletter: {
+    spring: 'Spring newsletter',
+    summer: 'Summer newsletter',
+    autumn: 'Autumn newsletter',
+    winter: 'Winter newsletter',
+  },
+  empty: { headline: 'No articles', body: 'A quiet week. We are thinking of you all the same.' },
 };
 
 /** For articles sent without a headline. An article's id picks one, so the order must not change. */

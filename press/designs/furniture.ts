@@ -1,0 +1,69 @@
+// The parts of a page's furniture that the designs share.
+import { box, centreOf, type Point } from '@/press/art/figures';
+import { creditLabels, dateLabels, numberLabel, pageLabel } from '@/press/copy/folio';
+import type { Cell, Folio } from '@/press/design';
+import type { Align, Box, Line, Mark } from '@/press/page';
+import { fitText, setLabel, type Style } from '@/press/type/lines';
+
+export const nameplate = (folio: Folio, style: Style, within: Box, most: number, align: Align) =>
+  fitText(folio.paperName, style, within, { most, least: folio.print.label, align });
+
+/** From the left of the leftmost line to the right of the rightmost. */
+export const spanOf = (lines: Line[]) => ({
+  left: Math.min(...lines.map(({ x }) => x)),
+  right: Math.max(...lines.map(({ x, width }) => x + width)),
+});
+
+/** The number over its dates, at the right of a box. */
+export const numberAndDates = (
+  folio: Folio,
+  style: Style,
+  within: Box,
+  size = folio.print.label,
+) => {
+  const leading = size * 1.3;
+  const middle = within.y + within.height / 2;
+  const width = Math.min(within.width, size * 15);
+  const row = (y: number) => box(within.x + within.width - width, y, width, leading);
+  return [
+    ...setLabel(numberLabel(folio), style, size, row(middle - leading), 'right'),
+    ...setLabel(dateLabels(folio), style, size, row(middle), 'right'),
+  ];
+};
+
+/** The paper's name on the left, and its number and dates on the right. */
+export const runningHead = (folio: Folio, name: Style, label: Style, within: Box, most = 58) => {
+  const details = numberAndDates(folio, label, within);
+  const room = { ...within, width: spanOf(details).left - within.x - 28 };
+  return [...nameplate(folio, name, room, most, 'left'), ...details];
+};
+
+/** The writers on the left, and "Page 2 of 3" on the right. */
+export const footLine = (
+  folio: Folio,
+  style: Style,
+  within: Box,
+  wording: (names: string) => string,
+) => {
+  const size = Math.max(22, folio.print.label);
+  const page = setLabel(pageLabel(folio), style, size, within, 'right');
+  if (folio.writers.length === 0) return page;
+  const room = { ...within, width: spanOf(page).left - within.x - 28 };
+  return [...setLabel(creditLabels(folio, wording), style, size, room, 'left'), ...page];
+};
+
+/** An article's own photo and lines. */
+export const matterOf = ({ picture, lines }: Cell): Mark[] =>
+  picture ? [picture, ...lines] : lines;
+
+/** Where an article leaves room for an ornament above and below it: none or two. */
+export const ornamentSpots = ({ box: outer, content }: Cell): Point[] => {
+  const room = content.y - outer.y;
+  if (room < 110) return [];
+  const [x] = centreOf(outer);
+  const away = Math.min(100, (room - 20) / 2);
+  return [
+    [x, content.y - away],
+    [x, content.y + content.height + away],
+  ];
+};
