@@ -15,8 +15,9 @@ export const backendEnv = ({ url, anonKey }: { url: string; anonKey: string }) =
   EXPO_PUBLIC_SUPABASE_ANON_KEY: anonKey,
 });
 
-/** Runs `expo export` with exactly these settings, whatever the `.env` files hold. */
+/** Runs one of Expo's commands with exactly these settings, whatever the `.env` files hold. */
+export const runExpo = (args: string[], settings: Record<string, string> = {}) =>
+  promisify(execFile)('expo', args, { env: { ...expoEnv(), EXPO_NO_DOTENV: '1', ...settings } });
+
 export const exportApp = (outDir: string, args: string[], settings: Record<string, string>) =>
-  promisify(execFile)('npx', ['expo', 'export', '--output-dir', outDir, ...args], {
-    env: { ...expoEnv(), EXPO_NO_DOTENV: '1', ...settings },
-  });
+  runExpo(['export', '--output-dir', outDir, ...args], settings);
