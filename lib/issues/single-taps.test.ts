@@ -21,6 +21,7 @@ const openedAfter = (events) => {
 
 test.each([
   ['a tap', 'touch press'],
+  ['a tap straight after a drag', 'touch gesture touch press'],
   ['a key press some time after a drag', 'touch gesture blink press'],
 ])('%s opens the article once', (_, events) => {
   expect(openedAfter(events)).toEqual(['lead']);

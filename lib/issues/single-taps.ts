@@ -11,20 +11,24 @@ const ECHO_MS = 100;
 export const singleTaps = (onTap: (id: string) => void) => {
   let pending: ReturnType<typeof setTimeout> | undefined;
   let echo: ReturnType<typeof setTimeout> | undefined;
-  const withdraw = () => clearTimeout(pending);
+  const withdraw = () => {
+    clearTimeout(pending);
+    clearTimeout(echo);
+    echo = undefined;
+  };
 
   return {
     press: (id: string) => {
+      if (echo !== undefined) return;
       withdraw();
-      if (echo === undefined) pending = setTimeout(() => onTap(id), DOUBLE_TAP_MS);
+      pending = setTimeout(() => onTap(id), DOUBLE_TAP_MS);
     },
     /** Another touch has begun. */
     withdraw,
     /** A gesture has ended. */
     overrule: () => {
       withdraw();
-      clearTimeout(echo);
-      echo = setTimeout(() => (echo = undefined), ECHO_MS);
+      echo = setTimeout(withdraw, ECHO_MS);
     },
   };
 };
