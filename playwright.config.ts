@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './dev/browser';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: ['browser', 'release'].map((name) => ({ name, testDir: `test/${name}` })),
   outputDir: '.cache/playwright',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 
 import { testBackend } from '@/dev/backend/instance';
 import { backendEnv, exportApp } from '@/dev/expo';
-import { TEST_BUILD } from '@/dev/web-build';
+import { RELEASE_BUILD, TEST_BUILD } from '@/dev/web-build';
 
 const FUNCTIONS = 'supabase/functions';
 
@@ -39,7 +39,15 @@ const SUITES: Record<string, (args: string[]) => unknown> = {
   browser: async (args) => {
     const settings = { ...backendEnv(await testBackend()), HOMEFOLD_FAKE_BILLING: '1' };
     await exportApp(TEST_BUILD, ['--platform', 'web'], settings);
-    run('playwright', ['test', ...args]);
+    run('playwright', ['test', '--project=browser', ...args]);
+  },
+  release: async (args) => {
+    await exportApp(
+      RELEASE_BUILD,
+      ['--source-maps', '--no-bytecode'],
+      backendEnv({ url: '', anonKey: '' }),
+    );
+    run('playwright', ['test', '--project=release', ...args]);
   },
 };
 

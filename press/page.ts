@@ -6,6 +6,8 @@ export const PAGE_WIDTH = 1080;
 export const PAGE_HEIGHT = 1528;
 export const PAGE_AREA = PAGE_WIDTH * PAGE_HEIGHT;
 
+export const pageHeightAt = (width: number) => (width * PAGE_HEIGHT) / PAGE_WIDTH;
+
 export type Box = { x: number; y: number; width: number; height: number };
 
 /** A clockwise turn about a point of the page. */

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { EventFields } from '@/components/articles/event-fields';
+import { PaperPlace } from '@/components/articles/paper-place';
 import { PhotoField } from '@/components/articles/photo-field';
 import { showSavedArticle } from '@/components/articles/postmark-stamp';
 import { RestoredNote } from '@/components/articles/restored-note';
@@ -113,6 +114,7 @@ export const Composer = ({ opening, restored }: Props) => {
           onHeadlineDone={() => body.current?.focus()}
           onChange={change}
         />
+        <PaperPlace manuscript={manuscript} />
       </FormBody>
       {askingToLeave && !abandoned && (
         <ConfirmSheet

@@ -1,3 +1,4 @@
+import { DesignRow } from '@/components/family/design-row';
 import { RenameRow } from '@/components/family/rename-row';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
@@ -22,6 +23,7 @@ export const PaperSection = () => {
       ) : (
         <Row label={NameText.paperName.label} detail={family.paperName} />
       )}
+      <DesignRow />
       <Row
         label={SettingsText.closing.label}
         detail={SettingsText.closing.value(cityOf(family.timeZone))}

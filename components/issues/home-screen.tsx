@@ -1,22 +1,26 @@
 import { router } from 'expo-router';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { PigeonWriting } from '@/components/drawings/pigeon-writing';
+import { DraftsNotice } from '@/components/articles/drafts-notice';
 import { HomeMasthead } from '@/components/issues/home-masthead';
-import { Awaiting } from '@/components/ui/awaiting';
+import { IssuePreview } from '@/components/issues/issue-preview';
+import { ReadyNotice } from '@/components/issues/ready-notice';
 import { Button } from '@/components/ui/button';
 import { OfflineNotice } from '@/components/ui/offline-notice';
-import { Scene } from '@/components/ui/scene';
 import { Screen } from '@/components/ui/screen';
 import { HomeText } from '@/constants/strings/issues';
 import { Space } from '@/constants/theme';
 import { useThisWeek } from '@/hooks/family/use-today';
+import { useOfflineCopies } from '@/hooks/issues/use-offline-copies';
+import { LAST_ISSUE_KEY } from '@/hooks/issues/use-ready-issue';
 import { useWeek } from '@/hooks/issues/use-week';
 import { useRefresh } from '@/hooks/use-refresh';
 
 export const HomeScreen = () => {
-  const { query, queryKey, edition } = useWeek(useThisWeek());
-  const refresh = useRefresh(queryKey);
+  const thisWeek = useThisWeek();
+  const { queryKey } = useWeek(thisWeek);
+  useOfflineCopies();
+  const refresh = useRefresh(queryKey, LAST_ISSUE_KEY);
 
   return (
     <Screen inTabs>
@@ -26,6 +30,8 @@ export const HomeScreen = () => {
       >
         <HomeMasthead />
         <OfflineNotice />
+        <DraftsNotice />
+        <ReadyNotice />
         <View style={styles.actions}>
           <Button
             icon="pencil"
@@ -41,8 +47,7 @@ export const HomeScreen = () => {
             style={styles.action}
           />
         </View>
-        {!edition && <Awaiting query={query} />}
-        {edition?.articles.length === 0 && <Scene drawing={PigeonWriting} {...HomeText.empty} />}
+        <IssuePreview weekStart={thisWeek} />
       </ScrollView>
     </Screen>
   );

@@ -4,6 +4,8 @@ import { FAMILY_KEY, familyQuery } from '@/hooks/family/use-family';
 import { queryClient } from '@/hooks/query-client';
 import { noteMembership, sessionStore } from '@/lib/account/session';
 import { clearPhotoCache } from '@/lib/articles/photo-cache';
+import { reminderSchedule } from '@/lib/issues/reminders';
+import { REMINDERS } from '@/types/reminders';
 
 const currentAccess = () => {
   const accountId = sessionStore.getState().account?.id;
@@ -11,7 +13,7 @@ const currentAccess = () => {
   return { accountId, familyId: queryClient.getQueryData(queryKey)?.id, queryKey };
 };
 
-/** Clears the cached articles and photos when someone signs out, leaves or is removed. */
+/** Clears the cached articles, photos and reminders when someone signs out, leaves or is removed. */
 export const forgetWhenAccessEnds = () => {
   let last = currentAccess();
 
@@ -25,6 +27,7 @@ export const forgetWhenAccessEnds = () => {
       predicate: (query) => !matchQuery({ queryKey, exact: true }, query),
     });
     void clearPhotoCache();
+    for (const reminder of REMINDERS) void reminderSchedule?.remove(reminder);
   };
 
   const watchers = [

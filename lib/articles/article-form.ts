@@ -1,5 +1,6 @@
 // The composer's rules: what a form starts as, what is wrong with it, and the article it makes.
 import { MaxLength } from '@/constants/limits';
+import { PlaceText } from '@/constants/strings/articles';
 import { dayIn, isDay, now, weekOf } from '@/lib/calendar';
 import { lengthOf, tidy } from '@/lib/text';
 import type { Article, ArticleEvent } from '@/types/articles';
@@ -67,6 +68,20 @@ export const holdsWork = (manuscript: Manuscript, writer: Writer) => {
 export const dateProblem = (date: Day, today: Day) => {
   if (!isDay(date) || date < EARLIEST_EVENT_DATE) return 'incomplete';
   return date > today ? 'future' : null;
+};
+
+/** An article that the press can set, however unfinished or overlong the form is. */
+export const previewOf = (manuscript: Manuscript, writer: Writer) => {
+  const { headline, body, date } = manuscript.form;
+  const today = dayIn(writer.family.timeZone);
+  const upTo = (text: string, most: number) => [...storable(text)].slice(0, most).join('');
+  const form = {
+    ...manuscript.form,
+    headline: upTo(headline, MaxLength.headline),
+    body: upTo(body, MaxLength.body) || PlaceText.standInBody,
+    date: dateProblem(date, today) ? today : date,
+  };
+  return articleOf({ ...manuscript, form }, writer);
 };
 
 export const problemsOf = ({ form, original }: Manuscript, family: Family, today: Day) => {

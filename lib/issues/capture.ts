@@ -3,7 +3,7 @@ import { PixelRatio, Platform, type ViewInstance } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import { PAGE_JPEG_QUALITY } from '@/constants/limits';
-import { PAGE_HEIGHT, PAGE_WIDTH } from '@/press/page';
+import { pageHeightAt } from '@/press/page';
 import type { ImageFormat } from '@/types/sharing';
 
 const PNG_WIDTH_OFFSET = 16;
@@ -14,7 +14,7 @@ export const layoutWidthFor = (pixelWidth: number) => pixelWidth / PixelRatio.ge
 /** view-shot takes points on iOS and pixels on Android. */
 const sizeFor = (pixelWidth: number) => {
   const width = Platform.OS === 'ios' ? layoutWidthFor(pixelWidth) : pixelWidth;
-  return { width, height: (width * PAGE_HEIGHT) / PAGE_WIDTH };
+  return { width, height: pageHeightAt(width) };
 };
 
 /** Draws a mounted page into an image file that is exactly `pixelWidth` wide. */

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
+import { sheetOf } from '@/components/page/framed-page';
 import { PageView } from '@/components/page/page-view';
-import { Color, Size } from '@/constants/theme';
-import { PAGE_HEIGHT, PAGE_WIDTH, type Page } from '@/press/page';
+import type { Page } from '@/press/page';
 
 /** Any wider, and a page's artwork would be taller than the 4096 px that every phone can draw. */
 const MOST_PIXELS = 2880;
@@ -21,7 +21,7 @@ type Props = {
 export const Leaf = memo(({ page, width, zoom, onLoaded, onPressArticle }: Props) => {
   const drawnWidth = Math.round(Math.min(width * zoom, MOST_PIXELS / PixelRatio.get()));
   return (
-    <View style={[styles.sheet, { width, height: (width * PAGE_HEIGHT) / PAGE_WIDTH }]}>
+    <View style={sheetOf(width)}>
       <View
         style={[styles.drawing, { width: drawnWidth, transform: [{ scale: width / drawnWidth }] }]}
       >
@@ -40,11 +40,5 @@ export const Leaf = memo(({ page, width, zoom, onLoaded, onPressArticle }: Props
 Leaf.displayName = 'Leaf';
 
 const styles = StyleSheet.create({
-  sheet: {
-    boxSizing: 'content-box',
-    borderWidth: Size.thinRule,
-    borderColor: Color.divider,
-    backgroundColor: Color.wash,
-  },
   drawing: { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' },
 });

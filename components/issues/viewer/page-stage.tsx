@@ -4,12 +4,12 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { PageStrip } from '@/components/issues/viewer/page-strip';
 import { Space } from '@/constants/theme';
 import type { Extent } from '@/lib/issues/zoom';
-import { PAGE_HEIGHT, PAGE_WIDTH } from '@/press/page';
+import { PAGE_HEIGHT, PAGE_WIDTH, pageHeightAt } from '@/press/page';
 
 const fit = (stage: Extent): Extent => {
   const byHeight = ((stage.height - Space.xs) * PAGE_WIDTH) / PAGE_HEIGHT;
   const width = Math.floor(Math.min(stage.width - 2 * Space.gutter, byHeight));
-  return { width, height: (width * PAGE_HEIGHT) / PAGE_WIDTH };
+  return { width, height: pageHeightAt(width) };
 };
 
 type Props = Omit<ComponentProps<typeof PageStrip>, 'stage' | 'sheet'>;
