@@ -1,7 +1,7 @@
 // `npm test` runs every suite. `npm test -- browser -g Rename` runs one, with its own arguments.
 import { spawnSync } from 'node:child_process';
 
-import { testBackend } from '@/dev/backend/instance';
+import { stopBackend, TEST_PORT, testBackend } from '@/dev/backend/instance';
 import { backendEnv, exportApp } from '@/dev/expo';
 import { RELEASE_BUILD, TEST_BUILD } from '@/dev/web-build';
 
@@ -61,7 +61,11 @@ const main = async ([only, ...args]: string[]) => {
   }
 };
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+const args = process.argv.slice(2);
+main(args)
+  .catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  })
+  // After a single suite the backend stays up, ready for the next one.
+  .finally(() => args.length === 0 && stopBackend(TEST_PORT));

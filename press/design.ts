@@ -88,7 +88,8 @@ export type Design = {
     entry: Style;
     author: Style;
     heading: (box: Box, print: Print) => Mark[];
-    leader: (box: Box) => Mark[];
+    leader: (along: Box) => Mark[];
+    seam: (along: Box) => Mark[];
   };
 
   /** The ground, the nameplate and the foot. */
@@ -97,3 +98,6 @@ export type Design = {
   dress: (cell: Cell, print: Print) => Mark[];
   divide?: (seam: Seam) => Mark[];
 };
+
+export const areaOf = ({ areas }: Design, front: boolean) =>
+  front ? areas.front : areas.following;

@@ -44,12 +44,10 @@ export const IssuePreview = ({ weekStart }: { weekStart: Day }) => {
   return (
     <View>
       {heading}
-      <Touch
-        aria-label={HomeText.openIssue}
-        onPress={() => router.navigate(`/issues/${weekStart}`)}
-        style={styles.cover}
-      >
-        {cover}
+      <Touch onPress={() => router.navigate(`/issues/${weekStart}`)} style={styles.cover}>
+        <View role="img" aria-label={HomeText.openIssue}>
+          {cover}
+        </View>
       </Touch>
     </View>
   );

@@ -22,7 +22,10 @@ const metricsOf = (face: string) => {
   for (let code = 0x20; code <= LAST_CODE_POINT; code++) {
     if (!font.hasGlyphForCodePoint(code)) continue;
     if (code !== next) runs.push([code]);
-    runs.at(-1)!.push(perMille(font.glyphForCodePoint(code).advanceWidth));
+    // A few letters are kerned away from their own kind, which adds up in "Wowwwwww".
+    const alone = font.glyphForCodePoint(code).advanceWidth;
+    const doubled = font.layout(String.fromCodePoint(code, code)).advanceWidth - alone;
+    runs.at(-1)!.push(perMille(Math.max(alone, doubled)));
     next = code + 1;
   }
   return { drop: perMille((font.ascent + font.descent) / 2), runs };

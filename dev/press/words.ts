@@ -82,7 +82,7 @@ export const AWKWARD = {
     'Hôm nay cả nhà đi dạo quanh hồ. ',
     'Quelle journée ! On recommence ? ',
     'So good 😍😍 🇯🇵 👍🏽 1️⃣ ❤️ ',
-    '🎉',
+    '🎉🎈🎂 Hooray ',
     'W',
     'https://example.com/recipes/plum-dumplings?serves=12&units=metric ',
     'eggs\nmilk\n\n\n\nmore eggs\n',

@@ -29,9 +29,9 @@ test('pages sort in reading order', () => {
   expect(names.toSorted()).toEqual(names);
 });
 
-test('any paper name gives a name that every file system accepts', () => {
+test('any paper name gives a name that every file system accepts', async () => {
   const paperNames = fc.string({ unit: 'binary', minLength: 1, maxLength: MaxLength.paperName });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.oneof(paperNames, fc.string()), (paperName) => {
       const name = imageName(edition(paperName), 0, 1);
       expect(name).not.toMatch(/^[.-]|[\\/:*?"<>|#%\s\p{C}]/u);

@@ -12,6 +12,9 @@ export const dateLabels = ({ weekStart }: Folio) => [
   weekLabel(weekStart, { year: true, short: true }),
 ];
 
+/** The days over the year, for a stamp or a sticky note. */
+export const stackedDates = (folio: Folio) => dateLabels(folio)[1]!.replace(', ', '\n');
+
 export const pageLabel = ({ index, pageCount }: Folio) => PaperText.pageOf(index + 1, pageCount);
 
 /** With every name, and then with none, for when they are too many. */

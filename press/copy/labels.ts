@@ -11,9 +11,11 @@ export const joined = (...parts: string[]) => parts.join(' · ');
 
 const occasions = ({ category, date }: ArticleEvent) => {
   const name = PaperText.category[category];
+  const short = dayLabel(date, { short: true });
   return [
     joined(name, `${weekdayLabel(date)}, ${dayLabel(date)}`),
-    joined(name, dayLabel(date, { short: true })),
+    joined(name, short),
+    `${name}\n${short}`,
   ] as const;
 };
 
@@ -40,10 +42,14 @@ export const newsLabels = (article: Article, credit?: Credit): Labels =>
 /** Everything stands at the foot, as under a snapshot. */
 export const captionLabels = (article: Article): Labels => {
   if (!article.event) return signed(article);
-  const occasion = occasions(article.event)[1];
-  const credits = recorders(article.event);
-  const below = credits.map((credit) => `${occasion}\n${credit}`);
-  return { kicker: [], byline: [joined(occasion, credits[0]), ...below] };
+  const [, occasion, broken] = occasions(article.event);
+  const [credit, brokenCredit] = recorders(article.event);
+  const stacked = [
+    `${occasion}\n${credit}`,
+    `${occasion}\n${brokenCredit}`,
+    `${broken}\n${brokenCredit}`,
+  ];
+  return { kicker: [], byline: [joined(occasion, credit), ...stacked] };
 };
 
 /** The whole article, for a screen reader. */

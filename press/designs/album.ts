@@ -15,7 +15,7 @@ import {
 } from '@/press/art/figures';
 import { captionLabels } from '@/press/copy/labels';
 import { FLUSH, type Cell, type Design } from '@/press/design';
-import { footLine, ornamentSpots, runningHead } from '@/press/designs/furniture';
+import { footLine, ornaments, runningHead } from '@/press/designs/furniture';
 import { PAGE_HEIGHT, type Box, type Picture } from '@/press/page';
 
 const INK = '#2B221C';
@@ -121,9 +121,7 @@ export const album: Design = {
   },
   dress: (cell) => [
     ...(cell.picture ? mounted(cell.picture, cell.rank) : card(cell)),
-    ...ornamentSpots(cell).flatMap((spot) =>
-      placed(SPRIG, spot, Math.min(1, cell.box.width / 380)),
-    ),
+    ...ornaments(cell, (spot, scale) => placed(SPRIG, spot, scale)),
     ...cell.lines,
   ],
 };

@@ -13,16 +13,10 @@ import {
   tilted,
   times,
 } from '@/press/art/figures';
-import { dateLabels, numberLabel } from '@/press/copy/folio';
+import { numberLabel, stackedDates } from '@/press/copy/folio';
 import { captionLabels } from '@/press/copy/labels';
-import type { Design, Folio } from '@/press/design';
-import {
-  footLine,
-  matterOf,
-  nameplate,
-  ornamentSpots,
-  runningHead,
-} from '@/press/designs/furniture';
+import type { Cell, Design, Folio } from '@/press/design';
+import { footLine, matterOf, nameplate, ornaments, runningHead } from '@/press/designs/furniture';
 import { diceOf } from '@/press/hash';
 import { PAGE_HEIGHT, PAGE_WIDTH, type Box, type Mark } from '@/press/page';
 import { fitText } from '@/press/type/lines';
@@ -90,7 +84,7 @@ const masthead = (folio: Folio) => {
     ...pinned(banner, WHITE, 8, nameplate(folio, HAND, box(82, 70, 658, 120), 112, 'center')),
     ...pinned(note, NOTES[0]!, 7, [
       ...fitText(numberLabel(folio), style, box(802, 76, 210, 54), { ...centred, most: 50 }),
-      ...fitText(dateLabels(folio)[1]!, style, box(802, 128, 210, 62), { ...centred, most: 28 }),
+      ...fitText(stackedDates(folio), style, box(802, 128, 210, 62), { ...centred, most: 28 }),
     ]),
   ];
 };
@@ -106,6 +100,12 @@ const SQUIGGLE = [
   figure('M0 22C-36-2-20-32 0-11 20-32 36-2 0 22z', { stroke: RED, weight: 4.5 }),
 ];
 
+/** A poster's card is only as large as its words need, so that the cork shows round it. */
+const cardOf = ({ box: outer, content, poster }: Cell) => {
+  const room = content.y - outer.y;
+  return poster && room > 200 ? grown(outer, -44, Math.min(room * 0.74, 250) - room) : outer;
+};
+
 export const board: Design = {
   paper: '#C99C62',
   areas: { front: box(LEFT, 228, WIDTH, 1220), following: box(LEFT, 164, WIDTH, 1284) },
@@ -116,7 +116,7 @@ export const board: Design = {
     kicker: { ...HAND, color: RED },
     headline: { ...HAND, leading: 1.1 },
     body: { face: Face.sans, color: INK, leading: 1.28 },
-    quote: { face: Face.sans, color: INK, leading: 1.24 },
+    quote: { ...HAND, color: INK, leading: 1.16 },
     byline: { face: Face.sansBold, color: RED, leading: 1.45 },
   },
   headlines: { least: 1.35, usual: 1.6, lead: 2.6 },
@@ -126,7 +126,7 @@ export const board: Design = {
   insets: {
     photo: { x: 18, top: 24, bottom: 14 },
     note: { x: 22, top: 26, bottom: 14 },
-    poster: { x: 56, top: 52, bottom: 48 },
+    poster: { x: 84, top: 60, bottom: 56 },
   },
 
   furnish: (folio) => [
@@ -140,8 +140,8 @@ export const board: Design = {
     ),
   ],
   dress: (cell) =>
-    pinned(cell.box, cell.picture ? WHITE : NOTES[(cell.rank + 1) % NOTES.length]!, cell.rank, [
-      ...ornamentSpots(cell).flatMap((spot) => placed(SQUIGGLE, spot)),
+    pinned(cardOf(cell), cell.picture ? WHITE : NOTES[(cell.rank + 1) % NOTES.length]!, cell.rank, [
+      ...ornaments(cell, (spot, scale) => placed(SQUIGGLE, spot, scale)),
       ...matterOf(cell),
     ]),
 };

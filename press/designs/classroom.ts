@@ -21,15 +21,9 @@ import {
 import { dateLabels, numberLabel } from '@/press/copy/folio';
 import { newsLabels } from '@/press/copy/labels';
 import type { Cell, Design, Folio } from '@/press/design';
-import {
-  footLine,
-  matterOf,
-  nameplate,
-  ornamentSpots,
-  runningHead,
-} from '@/press/designs/furniture';
+import { footLine, matterOf, nameplate, ornaments, runningHead } from '@/press/designs/furniture';
 import { diceOf } from '@/press/hash';
-import { PAGE_HEIGHT, PAGE_WIDTH, type Box, type Line } from '@/press/page';
+import { LEAN, PAGE_HEIGHT, PAGE_WIDTH, type Box, type Line } from '@/press/page';
 import { fitText, inkOf, setLabel } from '@/press/type/lines';
 
 /** A pen's line, its pale highlighter, and a shade dark enough to write with. */
@@ -91,8 +85,14 @@ const inManyPens = (line: Line): Line => {
   return { ...line, spans: parts.map((text) => ({ text, color: colorOf(text) })) };
 };
 
-const highlight = ({ x, width, baseline, size }: Line, fill: string) =>
-  rect(box(x - 4, baseline - size * 0.24, width + 8, size * 0.42), { fill }, size * 0.12);
+/** Kerning draws Fredoka about this much narrower than it measures. */
+const KERNED = 0.035;
+
+const highlight = ({ x, width, align, baseline, size }: Line, fill: string) => {
+  const left = x + width * KERNED * LEAN[align];
+  const stroke = box(left, baseline - size * 0.24, width * (1 - KERNED), size * 0.42);
+  return rect(grown(stroke, 5, 0), { fill }, size * 0.12);
+};
 
 const numberBadge = (folio: Folio) => {
   const face = box(886, 94, 124, 100);
@@ -154,9 +154,14 @@ const DOODLE_ROWS = [
 ];
 
 const doodles = (cell: Cell) =>
-  ornamentSpots(cell).flatMap(([x, y], row) =>
+  ornaments(cell, ([x, y], scale, row) =>
     DOODLE_ROWS[row]!.flatMap((doodle, i) =>
-      placed(doodle, [x + (i - 1) * 104, y], i === 1 ? 0.8 : 0.52, (i - 1) * 14 - row * 10),
+      placed(
+        doodle,
+        [x + (i - 1) * 104 * scale, y],
+        (i === 1 ? 0.8 : 0.52) * scale,
+        (i - 1) * 14 - row * 10,
+      ),
     ),
   );
 

@@ -18,7 +18,7 @@ import {
   footLine,
   matterOf,
   nameplate,
-  ornamentSpots,
+  ornaments,
   runningHead,
   spanOf,
 } from '@/press/designs/furniture';
@@ -117,7 +117,7 @@ export const formal: Design = {
   ],
   dress: (cell) => [
     ...(cell.poster ? frame(cell) : []),
-    ...ornamentSpots(cell).flatMap((spot) => placed(FLEURON, spot)),
+    ...ornaments(cell, (spot, scale) => placed(FLEURON, spot, scale)),
     ...matterOf(cell),
   ],
   divide: ({ box: seam, depth }) => [

@@ -56,14 +56,17 @@ export const footLine = (
 export const matterOf = ({ picture, lines }: Cell): Mark[] =>
   picture ? [picture, ...lines] : lines;
 
-/** Where an article leaves room for an ornament above and below it: none or two. */
-export const ornamentSpots = ({ box: outer, content }: Cell): Point[] => {
+/** Draws an ornament above an article and another below it, if it leaves room, and to suit that room. */
+export const ornaments = (
+  { box: outer, content }: Cell,
+  draw: (spot: Point, scale: number, index: number) => Mark[],
+) => {
   const room = content.y - outer.y;
   if (room < 110) return [];
   const [x] = centreOf(outer);
-  const away = Math.min(100, (room - 20) / 2);
-  return [
-    [x, content.y - away],
-    [x, content.y + content.height + away],
-  ];
+  const scale = Math.min(1.6, Math.max(1, room / 190), outer.width / 380);
+  const away = Math.min(90 * scale, (room - 20) / 2);
+  return [content.y - away, content.y + content.height + away].flatMap((y, index) =>
+    draw([x, y], scale, index),
+  );
 };

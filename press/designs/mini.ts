@@ -1,14 +1,25 @@
 import { Face } from '@/constants/fonts';
 import { PaperText } from '@/constants/strings/paper';
-import { box, d, figure, grown, placed, rect, rectPath, rule, times } from '@/press/art/figures';
-import { dateLabels, numberLabel } from '@/press/copy/folio';
+import {
+  box,
+  centreOf,
+  d,
+  figure,
+  grown,
+  placed,
+  rect,
+  rectPath,
+  rule,
+  times,
+} from '@/press/art/figures';
+import { numberLabel, stackedDates } from '@/press/copy/folio';
 import { captionLabels } from '@/press/copy/labels';
 import { FLUSH, type Cell, type Design, type Folio, type Print } from '@/press/design';
 import {
   footLine,
   matterOf,
   nameplate,
-  ornamentSpots,
+  ornaments,
   runningHead,
   spanOf,
 } from '@/press/designs/furniture';
@@ -36,25 +47,25 @@ const cancellation = (stroke: string) => [
 ];
 
 const stamp = (folio: Folio) => {
-  const edge = box(816, 49, 210, 135);
+  const edge = box(786, 49, 240, 135);
   const centred = { least: folio.print.label, align: 'center' } as const;
   return [
     rect(edge, { fill: CARD }),
     // Round dashes in the band's colour are the perforations.
     figure(rectPath(edge), { stroke: INK, weight: 9, dash: [0.01, 14.99] }),
-    ...fitText(numberLabel(folio), { ...NAME, color: RED }, box(828, 59, 186, 52), {
+    ...fitText(numberLabel(folio), { ...NAME, color: RED }, box(797, 58, 218, 50), {
       ...centred,
       most: 46,
     }),
-    ...fitText(dateLabels(folio)[1]!, BOLD, box(828, 110, 186, 66), { ...centred, most: 24 }),
+    ...fitText(stackedDates(folio), BOLD, box(795, 108, 222, 66), { ...centred, most: 24 }),
   ];
 };
 
 const masthead = (folio: Folio) => {
-  const name = nameplate(folio, NAME, box(LEFT, 46, 724, 140), 108, 'left');
+  const name = nameplate(folio, NAME, box(LEFT, 46, 700, 140), 108, 'left');
   return [
     rect({ ...FRAME, height: 173 }, { fill: INK }),
-    ...(spanOf(name).right < 530 ? placed(cancellation('#7C9AA6'), [680, 116]) : []),
+    ...(spanOf(name).right < 500 ? placed(cancellation('#7C9AA6'), [652, 116]) : []),
     ...name,
     ...stamp(folio),
   ];
@@ -104,10 +115,12 @@ export const mini: Design = {
     printed: 4,
     entry: { face: Face.serifBold, color: INK, leading: 1.16 },
     author: { ...LABEL, color: INK, leading: 1.25 },
-    heading: (within, { label }) => [
-      rule({ ...within, y: within.y + 3, height: 0 }, 6, INK),
-      ...setLabel(PaperText.alsoThisWeek, LABEL, label + 2, { ...within, y: within.y + 6 }, 'left'),
-    ],
+    heading: (within, { label }) => {
+      const title = setLabel(PaperText.alsoThisWeek, LABEL, label + 2, within, 'left');
+      const x = spanOf(title).right + 16;
+      return [...title, rule(box(x, centreOf(within)[1], within.x + within.width - x, 0), 6, INK)];
+    },
+    seam: (along) => [rule(along, 1.5, '#D5C7A3')],
     leader: ({ x, y, width }) => [
       figure(d`M${x + width - 10} ${y - 1}H${x + 10}`, {
         stroke: INK,
@@ -131,7 +144,7 @@ export const mini: Design = {
   dress: (cell, print) => [
     ...(cell.picture ? [] : [rect(cell.box, { fill: SAND })]),
     ...(cell.poster ? [rect(grown(cell.box, -16), { stroke: INK, weight: 2, dash: [10, 9] })] : []),
-    ...ornamentSpots(cell).flatMap((spot) => placed(cancellation(RED), spot)),
+    ...ornaments(cell, (spot, scale) => placed(cancellation(RED), spot, scale)),
     ...numeral(cell, print),
     ...matterOf(cell),
   ],

@@ -10,13 +10,7 @@ import { dateLabels, numberLabel } from '@/press/copy/folio';
 import { joined, newsLabels } from '@/press/copy/labels';
 import type { Season } from '@/press/copy/season';
 import { FLUSH, type Design, type Folio, type Seam } from '@/press/design';
-import {
-  footLine,
-  matterOf,
-  nameplate,
-  ornamentSpots,
-  runningHead,
-} from '@/press/designs/furniture';
+import { footLine, matterOf, nameplate, ornaments, runningHead } from '@/press/designs/furniture';
 import { PAGE_WIDTH, type Mark } from '@/press/page';
 import { setLabel } from '@/press/type/lines';
 
@@ -76,8 +70,7 @@ const slimHead = (folio: Folio, scene: Scene) => {
 };
 
 const garland = ({ box: seam, depth }: Seam, scene: Scene) => {
-  if (seam.width === 0) return [];
-  if (depth > 0) return [rule(seam, 1.5, scene.rule)];
+  if (seam.width === 0 || depth > 0) return [rule(seam, 1.5, scene.rule)];
   const arm = seam.width / 2 - 26;
   return [
     ...[seam.x, seam.x + seam.width - arm].map((x) =>
@@ -125,9 +118,14 @@ export const seasonal = (season: Season): Design => {
     ],
     dress: (cell) => [
       ...(cell.picture ? [] : [rect(cell.box, { fill: scene.panel }, 18)]),
-      ...ornamentSpots(cell).flatMap(([x, y]) =>
+      ...ornaments(cell, ([x, y], scale) =>
         [-1, 0, 1].flatMap((side) =>
-          placed(scene.emblem, [x + side * 84, y], side === 0 ? 1.7 : 1, side * 20),
+          placed(
+            scene.emblem,
+            [x + side * 84 * scale, y],
+            (side === 0 ? 1.7 : 1) * scale,
+            side * 20,
+          ),
         ),
       ),
       ...matterOf(cell),

@@ -55,9 +55,8 @@ const measureCost = (text: Wrap, ems: number) => {
 
 /** `around` is the notch that a photo makes. */
 export const bodyOf = (brief: Brief, voice: Voice, width: number, columns = 1, around?: Notch) => {
-  const { story, design, centred } = brief;
+  const { story, design, label, centred } = brief;
   const { galley, size, style, initial } = voice;
-  const { label } = story.print;
   const column = (width - COLUMN_GAP * (columns - 1)) / columns;
   const ems = column / size;
   const pitch = leadingOf(galley, style);
@@ -85,6 +84,7 @@ export const bodyOf = (brief: Brief, voice: Voice, width: number, columns = 1, a
   const runsIn =
     bylineLines === 1 &&
     !centred &&
+    !(galley.bidirectional && galley.stops.length > 1) &&
     !(brief.poster && count < 4) &&
     (!notch || count > notch.lines) &&
     (short > 0 || (width >= RUN_IN_WIDTH && lastFree >= bylineWidth + size));
@@ -136,7 +136,7 @@ export const bodiesFor = (brief: Brief, width: number) => {
     if (width < leastWidthOf(voice)) continue;
     const { galley, size, style } = voice;
     const narrowest = size * Math.max(Measure.longWord, Math.min(14, galley.widestParagraph));
-    const plain = style === brief.design.type.body && !brief.centred;
+    const plain = style === brief.design.type.body && !brief.centred && !galley.bidirectional;
     const most = plain
       ? Math.min(MOST_COLUMNS, (width + COLUMN_GAP) / (narrowest + COLUMN_GAP))
       : 1;
@@ -145,7 +145,7 @@ export const bodiesFor = (brief: Brief, width: number) => {
     do {
       body = bodyOf(brief, voice, width, columns);
       if (body) bodies.push(body);
-    } while (body && body.rows > 2 && ++columns <= most);
+    } while (body && body.rows > (brief.poster ? 7 : 2) && ++columns <= most);
   }
   return bodies;
 };

@@ -26,6 +26,8 @@ export type Brief = {
   centred: boolean;
   inset: Inset;
   badge: number;
+  /** The size of its kicker and byline. */
+  label: number;
   /** The area that its box should have. */
   share: number;
   voices: Voice[];
@@ -51,6 +53,7 @@ export const tightBrief = (story: Story, design: Design, leastPhoto: number): Br
     centred: aspect === 0 && design.centredNotes === true,
     inset: aspect > 0 ? design.insets.photo : design.insets.note,
     badge: article && design.badge ? Math.round(design.badge(article) * print.label) : 0,
+    label: print.label,
     share: 0,
     voices: [
       { galley: story.body, style: design.type.body, size: print.body, initial: null, cost: 0 },

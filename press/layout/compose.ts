@@ -6,7 +6,8 @@ import { fitOf, giveOf } from '@/press/layout/fit';
 import type { Head } from '@/press/layout/head';
 import { Gap, type Shape } from '@/press/layout/shapes';
 import { LEAN, type Align, type Box } from '@/press/page';
-import { directionOf, downFrom, leadingOf, setLines } from '@/press/type/lines';
+import { directionAt } from '@/press/type/direction';
+import { downFrom, leadingOf, setLines } from '@/press/type/lines';
 import { balance, wrap } from '@/press/type/wrap';
 
 /** Where a block of type starts, and which edge its labels keep. */
@@ -14,7 +15,7 @@ type Column = { x: number; y: number; width: number; align: Align };
 
 const paragraphAlign = ({ align }: Column) => (align === 'center' ? align : 'start');
 
-const setHead = ({ design: { type }, story, badge }: Brief, head: Head, column: Column) => {
+const setHead = ({ design: { type }, label, badge }: Brief, head: Head, column: Column) => {
   const { kicker, kickerHeight, size, indent } = head;
   const { align } = column;
   const headline = balance(head.headline);
@@ -28,7 +29,7 @@ const setHead = ({ design: { type }, story, badge }: Brief, head: Head, column: 
     ...(kicker
       ? setLines(
           kicker,
-          { size: story.print.label, color: type.kicker.color, align, role: 'kicker' },
+          { size: label, color: type.kicker.color, align, role: 'kicker' },
           downFrom(x, y, width, kickerHeight / kicker.ends.length),
         )
       : []),
@@ -54,7 +55,7 @@ const setBody = (
   column: Column,
   opening: { line: number; gap: number },
 ) => {
-  const { design, story } = brief;
+  const { design, label } = brief;
   const { voice, columns, rows, notch, byline, bylineHeight } = body;
   const { size, style, initial } = voice;
   const width = (column.width - COLUMN_GAP * (columns - 1)) / columns;
@@ -96,7 +97,7 @@ const setBody = (
   const signature = setLines(
     byline,
     {
-      size: story.print.label,
+      size: label,
       color: design.type.byline.color,
       align: far ? opposite : column.align,
       role: 'byline',
@@ -141,7 +142,7 @@ export const compose = (brief: Brief, shape: Shape, box: Box, flipped: boolean):
   const framed = brief.centred || poster || inset.top > 0;
   const top = box.y + inset.top + (framed ? unused / 2 : 0);
 
-  const fromRight = directionOf(story.body.text) === 'rtl';
+  const fromRight = story.body.bidirectional && directionAt(story.body.text, 0) === 'rtl';
   const narrowPhoto = form === 'stack' && mount.width < width - 1;
   const centred = brief.centred || (narrowPhoto && isCaption(body));
   const align = centred ? 'center' : fromRight ? 'right' : 'left';

@@ -12,6 +12,8 @@ export const Cost = {
   narrowPhoto: 3,
   /** For text that runs round a photo, which is tidier beside it or below it. */
   runaround: 0.5,
+  /** For a headline or a photo on the wrong side of the line between the lead and the rest. */
+  outshoneLead: 2.5,
   strandedWord: 0.35,
   cutWord: 1.5,
   /** For a kicker or byline on two lines. */

@@ -1,5 +1,5 @@
-import type { Design, Print } from '@/press/design';
-import { areaOf, takeCopy, type Sheet } from '@/press/layout/flow';
+import { areaOf, type Design, type Print } from '@/press/design';
+import { takeCopy, type Sheet } from '@/press/layout/flow';
 import { headlineList, type HeadlineList } from '@/press/layout/headline-list';
 import { pageStarts } from '@/press/layout/page-breaks';
 import { PAGE_AREA, type Box } from '@/press/page';
@@ -8,9 +8,9 @@ import type { Article } from '@/types/articles';
 /** Photos may shrink to this, to keep a digest on one page. */
 const LEAST_PHOTO = PAGE_AREA * 0.012;
 /** The room that the printed articles keep if they can: times their least, and of the page. */
-const EASE = { times: 1.3, share: 0.62 };
+const EASE = { times: 1.3, share: 0.72 };
 /** In body sizes. Under articles, the list must not outshine their headlines. */
-const LARGEST_ENTRY = 1.5;
+const LARGEST_ENTRY = 1.3;
 /** A page that continues the list takes at least this many entries with it. */
 const LEAST_CARRIED = 10;
 

@@ -40,7 +40,8 @@ const photoCost = (brief: Brief, shape: Shape, { photoWidth, photoHeight, underP
   const crop = (1 - (stretch < 1 ? stretch : 1 / stretch)) / (1 - KEPT);
   let cost = crop * crop * Cost.fullCrop;
   if (area < ideal) cost += missCost(area, ideal);
-  if (brief.lead ? area < rival : area > rival) cost += 0.5 + 4 * missCost(area, rival);
+  if (brief.lead ? area < rival : area > rival)
+    cost += Cost.outshoneLead + 4 * missCost(area, rival);
   if (underPhoto > 0) {
     cost += underPhoto * photoWidth * 2 * Cost.blank + holeCost(photoWidth, underPhoto);
   }
@@ -72,7 +73,7 @@ export const costOf = (brief: Brief, shape: Shape, height: number) => {
   return (
     head.cost +
     body.cost +
-    (brief.poster ? holes * 0.1 : holes) +
+    (brief.poster && (brief.centred || form === 'stack') ? holes * 0.1 : holes) +
     (fit.slack + 2 * open) * body.width * 0.6 * Cost.blank +
     (form === 'note' ? 0 : photoCost(brief, shape, fit))
   );

@@ -1,4 +1,4 @@
-import type { Design, Print } from '@/press/design';
+import { areaOf, type Design, type Print } from '@/press/design';
 import { LEAST_PHOTO } from '@/press/layout/brief';
 import { COLUMNS, gridOn, leastHeightOf } from '@/press/layout/grid';
 import { leastHeight, leastRowsOf } from '@/press/layout/least-rows';
@@ -11,9 +11,6 @@ import type { Article } from '@/types/articles';
 
 /** What goes on one page, or on part of one. `set` does the costly work, for the page's index. */
 export type Sheet = { articles: Article[]; set: (turn: number) => Matter };
-
-export const areaOf = ({ areas }: Design, front: boolean) =>
-  front ? areas.front : areas.following;
 
 /** Measures articles once, for asking about any run of them. */
 export const takeCopy = (articles: Article[], design: Design, print: Print, leastPhoto: number) => {

@@ -28,14 +28,13 @@ export const labelWithin = (wordings: Wrap[], width: number) => {
 
 const sizeCost = ({ headline: { ideal, rival }, lead }: Brief, size: number) => {
   const miss = (size - ideal) / ideal;
-  const outshone = size < rival ? 1 + (8 * (rival - size)) / rival : 0;
+  const outshone = size < rival ? Cost.outshoneLead + (8 * (rival - size)) / rival : 0;
   return miss * miss * (miss > 0 ? 3 : lead ? 14 : 9) + outshone;
 };
 
 /** The ways to head an article in a given width: each number of lines, as large as it can be. */
 export const headsFor = (brief: Brief, width: number) => {
-  const { story, design, badge, centred, headline: sizes } = brief;
-  const { label } = story.print;
+  const { story, design, badge, label, centred, headline: sizes } = brief;
   const indent = badge > 0 && !centred ? badge + BADGE_GAP : 0;
   const above = badge > 0 && centred ? badge + BADGE_GAP : 0;
   const room = width - indent;

@@ -5,16 +5,18 @@ import type { Design, Print } from '@/press/design';
 import type { Matter } from '@/press/layout/set-articles';
 import type { Box } from '@/press/page';
 import { downFrom, galleyOf, leadingOf, setLines } from '@/press/type/lines';
-import { balance, wrap } from '@/press/type/wrap';
+import { wrap } from '@/press/type/wrap';
 import type { Article } from '@/types/articles';
 
 const COLUMN_GAP = 40;
 const LEADER_ROOM = 30;
+/** Entries that are spread further apart than this get a line between them. */
+const RULED_SPACE = 10;
 /** In ems of an entry. */
 const ROW_SPACE = { least: 0.24, most: 2.2 };
-const LEAST_MEASURE = 9;
+const LEAST_MEASURE = 7;
 /** In label sizes. */
-const HEADING = 2.6;
+const HEADING = 1.7;
 /** In body sizes, the largest first. */
 const SIZES = [2.6, 2.1, 1.75, 1.5, 1.3, 1.15, 1];
 
@@ -22,7 +24,7 @@ const sum = (rows: { height: number }[]) => rows.reduce((total, row) => total + 
 
 /** Articles as a list of headlines, each led by dots to its author. */
 export const headlineList = (articles: Article[], design: Design, print: Print) => {
-  const { entry, author, heading, leader } = design.digest!;
+  const { entry, author, heading, leader, seam } = design.digest!;
   const fullWidth = design.areas.front.width;
   const headingHeight = HEADING * print.label;
   const entries = articles.map((article) => ({
@@ -39,8 +41,12 @@ export const headlineList = (articles: Article[], design: Design, print: Print) 
     const name = wrap(writer, width / print.label);
     const nameLeading = print.label * leadingOf(writer, author);
     const beside = (width - name.widest * print.label - LEADER_ROOM) / size;
-    const below = name.ends.length > 1 || beside < Math.min(LEAST_MEASURE, title.widestParagraph);
-    const text = wrap(title, below ? width / size : beside);
+    // The name shares the last line if that leaves it room, or if narrower lines would.
+    const wide = wrap(title, width / size);
+    const crowded = wide.widths.at(-1)! > beside;
+    const below =
+      name.ends.length > 1 || (crowded && beside < Math.max(LEAST_MEASURE, title.widestPiece));
+    const text = crowded && !below ? wrap(title, beside) : wide;
     const leading = size * leadingOf(title, entry);
     const typeHeight = text.ends.length * leading + (below ? name.ends.length * nameLeading : 0);
     return {
@@ -66,11 +72,10 @@ export const headlineList = (articles: Article[], design: Design, print: Print) 
     return { size, width, columns, height: headingHeight + Math.max(...columns.map(sum)) };
   };
 
-  /** The largest setting that fits a height, or else the lowest. A short list keeps to one column. */
+  /** The largest setting that fits a height, or else the lowest. One column reads best. */
   const settingFor = (from: number, to: number, height: number, largest = Infinity) => {
-    const counts = to - from > 3 ? ([1, 2] as const) : ([1] as const);
-    for (const times of SIZES.filter((each) => each <= largest)) {
-      for (const count of counts) {
+    for (const count of [1, 2] as const) {
+      for (const times of SIZES.filter((each) => each <= largest)) {
         const setting = arrange(from, to, times, count);
         if (setting.height <= height + 0.01) return setting;
       }
@@ -84,7 +89,7 @@ export const headlineList = (articles: Article[], design: Design, print: Print) 
     const { article, text, leading, name, nameLeading, below } = row;
     const top = box.y + (box.height - row.height + size * ROW_SPACE.least) / 2;
     const title = setLines(
-      balance(text),
+      text,
       { size, color: entry.color, align: 'left', role: 'headline' },
       downFrom(box.x, top, box.width, leading),
     );
@@ -94,9 +99,9 @@ export const headlineList = (articles: Article[], design: Design, print: Print) 
       { size: print.label, color: author.color, align: 'right', role: 'byline' },
       downFrom(box.x, top + title.length * leading, box.width, nameLeading),
     ).map((line) => (below ? line : { ...line, baseline }));
-    const dots = below
-      ? []
-      : leader({ x: x + width, y: baseline, width: signature[0]!.x - x - width, height: 0 });
+    const from = below ? box.x : x + width;
+    const { x: to, baseline: y } = signature[0]!;
+    const dots = to - from < LEADER_ROOM ? [] : leader({ x: from, y, width: to - from, height: 0 });
     return {
       marks: [
         ...dots,
@@ -112,10 +117,10 @@ export const headlineList = (articles: Article[], design: Design, print: Print) 
     heightOf: (from: number, to: number, room = 0, largest = 1) =>
       settingFor(from, to, room, room > 0 ? largest : 0).height,
     set: (from: number, to: number, area: Box): Matter => {
-      const { size, width, columns, height } = settingFor(from, to, area.height);
-      const longest = Math.max(...columns.map((column) => column.length));
-      const extra = Math.min(size * ROW_SPACE.most, (area.height - height) / longest);
+      const { size, width, columns } = settingFor(from, to, area.height);
       const rows = columns.flatMap((column, index) => {
+        const spare = area.height - headingHeight - sum(column);
+        const extra = Math.min(size * ROW_SPACE.most, spare / column.length);
         let y = area.y + headingHeight;
         return column.map((row) => {
           const box = {
@@ -125,12 +130,21 @@ export const headlineList = (articles: Article[], design: Design, print: Print) 
             height: row.height + extra,
           };
           y += box.height;
-          return setRow(row, size, box);
+          const { marks, places } = setRow(row, size, box);
+          const ruled = extra > RULED_SPACE && row !== column.at(-1);
+          return { places, marks: ruled ? [...marks, ...seam({ ...box, y, height: 0 })] : marks };
         });
       });
+      const gutter = {
+        x: area.x + area.width / 2,
+        y: area.y + headingHeight,
+        width: 0,
+        height: area.height - headingHeight,
+      };
       return {
         marks: [
           ...heading({ ...area, height: headingHeight }, print),
+          ...(columns[1]!.length > 0 ? seam(gutter) : []),
           ...rows.flatMap((row) => row.marks),
         ],
         places: rows.flatMap((row) => row.places),

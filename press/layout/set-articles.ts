@@ -21,13 +21,15 @@ export const setArticles = (
   const grid = gridOn(area, gap);
   const marks: Mark[] = [];
   const places: Place[] = [];
-  // Photos beside their text change sides down the page.
+  // A photo beside its text keeps away from the next article, or else changes sides down the page.
   let flipped = turn % 2 === 1;
 
   const place = (plan: Plan, box: Box, depth: number) => {
     if (plan.cut === null) {
-      const cell = compose(plan.brief, plan.shape, box, flipped);
-      if (plan.shape.form === 'beside' || plan.shape.form === 'banner') flipped = !flipped;
+      const { brief, shape } = plan;
+      const spansPage = box.width === area.width;
+      const cell = compose(brief, shape, box, spansPage ? flipped : box.x > area.x);
+      if (spansPage && (shape.form === 'beside' || shape.form === 'banner')) flipped = !flipped;
       marks.push(...design.dress(cell, print));
       if (cell.article) places.push({ id: cell.article.id, box, spoken: spokenOf(cell.article) });
       return;
@@ -42,7 +44,9 @@ export const setArticles = (
     });
     const deeper = across ? depth : depth + 1;
     place(plan.first, part(0, first), deeper);
-    marks.push(...(design.divide?.({ box: part(first + gap / 2, 0), depth }) ?? []));
+    const framed = plan.first.cut === null && plan.first.brief.inset === design.insets.poster;
+    if (design.divide && !framed)
+      marks.push(...design.divide({ box: part(first + gap / 2, 0), depth }));
     place(plan.second, part(first + gap, box[extent] - first - gap), deeper);
   };
 

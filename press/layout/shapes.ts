@@ -91,7 +91,7 @@ export const offerShapes = (
     sizePhoto(photoWidth);
   };
 
-  const narrowest = NARROWEST_COLUMN * brief.story.print.label;
+  const narrowest = NARROWEST_COLUMN * brief.label;
   for (let across = Math.sqrt(least * aspect); ; across *= WIDTH_STEP) {
     sizePhoto(across);
     const column = width - across - mats - Gap.besidePhoto;

@@ -1,5 +1,6 @@
 import type { FaceName } from '@/constants/fonts';
 import { LEAN, type Align, type Box, type Line, type Role } from '@/press/page';
+import { directionAt } from '@/press/type/direction';
 import { measure, type Galley } from '@/press/type/measure';
 import { balance, ladder, wrap, type Wrap } from '@/press/type/wrap';
 
@@ -23,18 +24,6 @@ export const galleyOf = (text: string, { face, caps }: Style) =>
 export const leadingOf = (galley: Galley, style: Style) =>
   galley.foreign && style.leading < FOREIGN_LEADING ? FOREIGN_LEADING : style.leading;
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-const LETTER = /\p{L}/u;
-
-/** A paragraph runs the way that its first letter does. Undefined if nothing runs right to left. */
-export const directionOf = (paragraph: string): Line['direction'] => {
-  if (!RIGHT_TO_LEFT.test(paragraph)) return undefined;
-  return RIGHT_TO_LEFT.test(LETTER.exec(paragraph)?.[0] ?? '') ? 'rtl' : 'ltr';
-};
-
-const directionAt = (text: string, offset: number) =>
-  directionOf(text.slice(text.lastIndexOf('\n', offset) + 1).split('\n', 1)[0]!);
-
 export type Setting = {
   size: number;
   color: string;
@@ -50,9 +39,9 @@ export const setLines = (
   slot: (index: number) => Box,
 ) =>
   ends.map((end, index): Line => {
-    const { text, face, tracking, offsets, foreign } = galley;
+    const { text, face, tracking, offsets, bidirectional } = galley;
     const offset = offsets[ends[index - 1] ?? 0]!;
-    const direction = foreign ? directionAt(text, offset) : undefined;
+    const direction = bidirectional ? directionAt(text, offset) : undefined;
     const align = wanted !== 'start' ? wanted : direction === 'rtl' ? 'right' : 'left';
     const box = slot(index);
     const width = widths[index]! * size;

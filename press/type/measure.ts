@@ -2,6 +2,7 @@ import { LineBreaker } from 'linebreak';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { FaceName } from '@/constants/fonts';
+import { FIRST_RIGHT_TO_LEFT, hasRightToLeft } from '@/press/type/direction';
 import { advancesOf, faceFor, widthOf } from '@/press/type/widths';
 
 /** A text cut into the pieces between which a line may break, laid end to end. Lengths are ems. */
@@ -11,6 +12,8 @@ export type Galley = {
   tracking: number;
   /** Some of it is drawn in the device's own fonts, which need more room between lines. */
   foreign: boolean;
+  /** Some of it runs from right to left. */
+  bidirectional: boolean;
   /** For each piece: where it starts in `text`, and its left and right edge. */
   offsets: number[];
   lefts: number[];
@@ -21,11 +24,17 @@ export type Galley = {
   widestParagraph: number;
 };
 
+/** The whole text on one line. */
+export const lengthOf = ({ rights }: Galley) => rights[rights.length - 1]!;
+
 const SPACE = 0x20;
 const NEWLINE = 0x0a;
 
-const tableOf = (characters: string) =>
-  Object.fromEntries([...characters].map((character) => [character.charCodeAt(0), true]));
+const tableOf = (characters: string) => {
+  const table = new Uint8Array(0x2200);
+  for (const character of characters) table[character.charCodeAt(0)] = 1;
+  return table;
+};
 
 /** In our own faces, a word can only break beside one of these. */
 const JOINTS = tableOf('-/|?–—…');
@@ -45,6 +54,7 @@ export const measure = (text: string, wanted: FaceName, tracking = 0, limit = In
   const rights: number[] = [];
   const stops: number[] = [];
   let foreign = false;
+  let highest = 0;
   let widestPiece = 0;
   let widestParagraph = 0;
   let paragraphLeft = 0;
@@ -87,8 +97,9 @@ export const measure = (text: string, wanted: FaceName, tracking = 0, limit = In
     const code = i < length ? text.charCodeAt(i) : NEWLINE;
     if (code !== SPACE && code !== NEWLINE) {
       const advance = advances[code];
-      if (advance === undefined) foreign = true;
-      if (advance === undefined || JOINTS[code]) plain = false;
+      if (code > highest) highest = code;
+      if (!advance) foreign = true;
+      if (!advance || JOINTS[code]) plain = false;
       else width += advance + tracking;
       continue;
     }
@@ -112,6 +123,7 @@ export const measure = (text: string, wanted: FaceName, tracking = 0, limit = In
     face,
     tracking,
     foreign,
+    bidirectional: highest >= FIRST_RIGHT_TO_LEFT && hasRightToLeft(text),
     offsets,
     lefts,
     rights,

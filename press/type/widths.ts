@@ -7,18 +7,20 @@ import { METRICS } from '@/press/type/metrics.generated';
 /** Advances leave out kerning, which widens a line by less than this. */
 const KERNING_MARGIN = 1.01;
 
-/** Advances in ems, by UTF-16 code. A character that the face lacks has none. */
-export type Advances = (number | undefined)[];
+/** Advances in ems, by UTF-16 code. A character that the face lacks has 0, or lies past the end. */
+export type Advances = Float64Array;
 
 const tables = new Map<FaceName, Advances>();
 
 export const advancesOf = (face: FaceName) => {
   let table = tables.get(face);
   if (!table) {
-    table = [];
-    for (const run of METRICS[face].runs) {
-      while (table.length < run[0]!) table.push(undefined);
-      for (let i = 1; i < run.length; i++) table.push((run[i]! / 1000) * KERNING_MARGIN);
+    const { runs } = METRICS[face];
+    const last = runs[runs.length - 1]!;
+    table = new Float64Array(last[0]! + last.length);
+    for (const run of runs) {
+      for (let i = 1, at = run[0]!; i < run.length; i++)
+        table[at++] = (run[i]! / 1000) * KERNING_MARGIN;
     }
     tables.set(face, table);
   }
@@ -62,14 +64,14 @@ const DRAWN_AS_EMOJI = /\ufe0f|\u20e3/;
 
 const graphemeWidth = (grapheme: string, advances: Advances) => {
   const first = grapheme.codePointAt(0)!;
-  if (grapheme.length === 1 && advances[first] !== undefined) return advances[first];
+  if (grapheme.length === 1 && advances[first]) return advances[first];
   if (isExtendedPictographic(first) || isFlagHalf(first)) return EMOJI;
   if (grapheme.length === 1) return safeWidth(first);
   if (DRAWN_AS_EMOJI.test(grapheme)) return EMOJI;
   let width = 0;
   for (const character of grapheme) {
     const code = character.codePointAt(0)!;
-    width += advances[code] ?? safeWidth(code);
+    width += advances[code] || safeWidth(code);
   }
   return width;
 };
@@ -99,6 +101,6 @@ export const faceFor = (text: string, face: FaceName) => {
   const letters = UNDERSTUDIES[face] && text.match(ACCENTED_OR_CYRILLIC);
   if (!letters) return face;
   const hasAll = (candidate: FaceName) =>
-    letters.every((letter) => advancesOf(candidate)[letter.charCodeAt(0)] !== undefined);
+    letters.every((letter) => advancesOf(candidate)[letter.charCodeAt(0)]);
   return [face, ...UNDERSTUDIES[face]!].find(hasAll) ?? face;
 };
