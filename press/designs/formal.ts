@@ -2,7 +2,6 @@ import { Face } from '@/constants/fonts';
 import { PaperText } from '@/constants/strings/paper';
 import {
   box,
-  centreOf,
   cornersOf,
   figure,
   grown,

@@ -5,7 +5,7 @@ import { expect, test } from '@/test/browser/support/fixtures';
 import { downloadFrom, familyWithIssue, pageInView, sheet } from '@/test/browser/support/issues';
 import { button, heading, text } from '@/test/browser/support/locators';
 
-const [WIDTH, HEIGHT] = [216, 306];
+const [WIDTH, HEIGHT] = [162, 229];
 const NEIGHBOURS = [-WIDTH, 0, WIDTH].flatMap((row) => [row - 1, row, row + 1]);
 
 /**
@@ -31,9 +31,11 @@ const ALIKE = 0.0005;
 const expectLikeScreen = (page, png) =>
   expect.poll(async () => difference(png, await pageInView(page).screenshot())).toBeLessThan(ALIKE);
 
+test.use({ deviceScaleFactor: 3 });
+
 test('Acceptance 9: Standard share', async ({ backend, openApp }) => {
   const { editor, lead, path } = await familyWithIssue(backend, { count: 4, photo: true });
-  const page = await openApp(editor, path, { deviceScaleFactor: 3 });
+  const page = await openApp(editor, path);
 
   const { name, bytes } = await downloadFrom(button(page, 'Share as image'));
   expect(name).toBe(`Tanaka-Times-${lead.week_start}-page-1.png`);
@@ -97,7 +99,7 @@ test('a longer issue goes as one page, all pages or a PDF, under any paper name'
   await button(page, /^Share both pages/).click();
   await expect.poll(() => names.slice(1).sort()).toEqual([`${stem}-page-1.png`, second.name]);
 
-  await button(page, 'Share options').click();
+  await button(page, 'Share as image').click();
   const pdf = await downloadFrom(button(page, /^Share as PDF/));
   expect(pdf.name).toBe(`${stem}.pdf`);
   const source = pdf.bytes.toString('latin1');
