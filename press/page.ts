@@ -84,3 +84,6 @@ export type Page = {
   /** In reading order. */
   places: Place[];
 };
+
+export const linesOf = ({ marks }: Page) => marks.filter((mark) => mark.kind === 'line');
+export const picturesOf = ({ marks }: Page) => marks.filter((mark) => mark.kind === 'picture');

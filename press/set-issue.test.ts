@@ -2,8 +2,9 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { allPages } from '@/dev/press/pages';
-import { brokenPromises, linesOf } from '@/dev/press/promises';
+import { brokenPromises } from '@/dev/press/promises';
 import { generateWeek } from '@/dev/press/weeks';
+import { linesOf } from '@/press/page';
 import { setIssue } from '@/press/set-issue';
 import { DESIGN_IDS } from '@/types/issues';
 

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ArticleRow } from '@/components/articles/article-row';
@@ -21,6 +22,7 @@ import { entriesOf } from '@/lib/articles/drafts';
 import { briefTimeLabel } from '@/lib/articles/time-labels';
 import { weekOf } from '@/lib/calendar';
 import type { Day } from '@/types/calendar';
+import type { Entry } from '@/types/drafts';
 
 // Left on, this would hold the list still and hide a new article above its top edge.
 const SHOW_NEW_ROWS = { disabled: true };
@@ -33,6 +35,19 @@ const WeekList = ({ week, today }: { week: Day; today: Day }) => {
   const entries = entriesOf(query.data?.articles ?? [], useDrafts() ?? [], { week, thisWeek });
   const header = <View style={styles.notice}>{query.data && <OfflineNotice />}</View>;
   const awaiting = query.data ? null : <AwaitingWeek query={query} />;
+  const rowOf = (entry: Entry) => (
+    <ArticleRow {...entry} time={briefTimeLabel(entry.article, today, timeZone)} />
+  );
+
+  // A list measures its rows in several passes, which an article that was just saved need not await.
+  const measured = useDeferredValue(true, false);
+  if (!measured && entries[0]?.draft)
+    return (
+      <>
+        {header}
+        {rowOf(entries[0])}
+      </>
+    );
 
   if (entries.length === 0) {
     return (
@@ -49,9 +64,7 @@ const WeekList = ({ week, today }: { week: Day; today: Day }) => {
     <FlashList
       data={entries}
       keyExtractor={({ article }) => article.id}
-      renderItem={({ item }) => (
-        <ArticleRow {...item} time={briefTimeLabel(item.article, today, timeZone)} />
-      )}
+      renderItem={({ item }) => rowOf(item)}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       ListHeaderComponent={header}
       ListFooterComponent={awaiting}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePreventRemove } from 'expo-router';
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { memo, useEffect, useRef, useState, type ComponentRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { EventFields } from '@/components/articles/event-fields';
@@ -36,7 +36,7 @@ const leaveSaved = ({ isNew }: { isNew: boolean }) => {
 
 type Props = { opening: Manuscript; restored: boolean };
 
-export const Composer = ({ opening, restored }: Props) => {
+export const Composer = memo(({ opening, restored }: Props) => {
   const writer = useFamily();
   const today = useToday();
   const { manuscript, hasWork, isKept, change, keep, save, abandon, startOver } =
@@ -125,4 +125,5 @@ export const Composer = ({ opening, restored }: Props) => {
       )}
     </>
   );
-};
+});
+Composer.displayName = 'Composer';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IssueCover } from '@/components/issues/issue-cover';
@@ -15,19 +15,13 @@ import type { Day } from '@/types/calendar';
 
 const COVER_WIDTH = 90;
 
-type Props = { weekStart: Day; ready: boolean };
+type Props = { weekStart: Day; newest: boolean; ready: boolean };
 
-const Row = ({ weekStart, ready }: Props) => {
+const Row = ({ weekStart, newest, ready }: Props) => {
   const { edition, design } = useWeek(weekStart);
-  // The words come first, and a recycled row never shows the cover of the issue it held before.
-  const settled = useDeferredValue(edition, null);
   return (
     <Touch onPress={() => router.navigate(`/issues/${weekStart}`)} style={styles.row}>
-      <IssueCover
-        edition={settled?.weekStart === weekStart ? settled : undefined}
-        design={design}
-        width={COVER_WIDTH}
-      />
+      <IssueCover edition={edition} patient={!newest} design={design} width={COVER_WIDTH} />
       <View style={styles.words}>
         {ready && (
           <Type kind="label" tone="accent">

@@ -47,7 +47,7 @@ export const ArchiveScreen = () => {
                 {monthOf(week)}
               </Type>
             )}
-            <ArchiveRow weekStart={week} ready={week === readyWeek} />
+            <ArchiveRow weekStart={week} newest={index === 0} ready={week === readyWeek} />
           </>
         )}
         ListHeaderComponent={OfflineNotice}

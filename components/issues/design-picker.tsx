@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -16,14 +16,11 @@ import { Type } from '@/components/ui/type';
 import { DesignText, PickerText } from '@/constants/strings/viewer';
 import { Color, Size, Space } from '@/constants/theme';
 import { useFamily } from '@/hooks/family/use-family';
-import { useTurns } from '@/hooks/issues/use-turns';
 import { Feel } from '@/lib/haptics';
 import { isLocked } from '@/lib/purchases/ownership';
 import { DESIGN_IDS, type DesignId, type Edition } from '@/types/issues';
 
 const THUMBNAIL_WIDTH = 66;
-
-const Thumbnail = memo(IssueCover);
 
 type Props = {
   edition: Edition;
@@ -38,7 +35,6 @@ type Props = {
 export const DesignPicker = ({ edition, value, onPick, waiting }: Props) => {
   const { family } = useFamily();
   const [wanted, setWanted] = useState<DesignId | null>(null);
-  const drawn = useTurns(DESIGN_IDS.length, !waiting);
 
   const strip = useRef<ScrollViewInstance>(null);
   const stripWidth = useContentWidth();
@@ -77,10 +73,11 @@ export const DesignPicker = ({ edition, value, onPick, waiting }: Props) => {
                 style={styles.choice}
               >
                 <View aria-hidden style={[styles.frame, chosen && styles.chosen]}>
-                  <Thumbnail
-                    edition={place < drawn ? edition : undefined}
-                    design={design}
+                  <IssueCover
+                    patient
                     width={THUMBNAIL_WIDTH}
+                    edition={waiting ? undefined : edition}
+                    design={design}
                   />
                 </View>
                 <View style={styles.caption}>

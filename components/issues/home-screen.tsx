@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { HomeText } from '@/constants/strings/issues';
 import { Space } from '@/constants/theme';
 import { useThisWeek } from '@/hooks/family/use-today';
-import { useOfflineCopies } from '@/hooks/issues/use-offline-copies';
+import { useHeadStart } from '@/hooks/issues/use-head-start';
 import { LAST_ISSUE_KEY } from '@/hooks/issues/use-ready-issue';
 import { useWeek } from '@/hooks/issues/use-week';
 import { useRefresh } from '@/hooks/use-refresh';
@@ -19,7 +19,7 @@ import { useRefresh } from '@/hooks/use-refresh';
 export const HomeScreen = () => {
   const thisWeek = useThisWeek();
   const { queryKey } = useWeek(thisWeek);
-  useOfflineCopies();
+  useHeadStart();
   const refresh = useRefresh(queryKey, LAST_ISSUE_KEY);
 
   return (

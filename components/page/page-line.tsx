@@ -1,6 +1,7 @@
-import { PixelRatio, Platform, StyleSheet, Text, type TextStyle } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 import { frameOf } from '@/components/page/frame';
+import { LineText } from '@/components/page/line-text';
 import { Face, type FaceName } from '@/constants/fonts';
 import { LEAN, type Line } from '@/press/page';
 import { baselineDrop } from '@/press/type/widths';
@@ -25,36 +26,38 @@ const drawnSize = (size: number) => {
   return (Math.max(1, Math.floor(size * ratio + 0.01)) - 0.01) / ratio;
 };
 
-export const PageLine = ({ line, scale }: { line: Line; scale: number }) => {
-  const { size, face, align, direction, spans } = line;
+const styleOf = (line: Line, scale: number) => {
+  const { size, face, align } = line;
   const box = {
     x: line.x - size * (SPARE * LEAN[align] + OVERHANG),
     y: line.baseline - size * (HEIGHT / 2 + baselineDrop(face)),
     width: line.width + size * (SPARE + 2 * OVERHANG),
     height: size * HEIGHT,
   };
-  const type: TextStyle = {
-    paddingHorizontal: size * OVERHANG * scale,
+  return {
+    ...frameOf(box, scale, line.tilt),
+    paddingLeft: size * OVERHANG * scale,
+    paddingRight: size * OVERHANG * scale,
     fontFamily: face,
-    fontWeight: BOLD_FACES.includes(face) && ALL_CJK.test(line.text) ? 'bold' : undefined,
+    fontWeight:
+      BOLD_FACES.includes(face) && ALL_CJK.test(line.text) ? ('bold' as const) : undefined,
     fontSize: drawnSize(size * scale),
     lineHeight: box.height * scale,
     letterSpacing: line.tracking > 0 ? line.tracking * size * scale : undefined,
     color: line.color,
     textAlign: align,
   };
-  return (
-    <Text allowFontScaling={false} style={[styles.line, frameOf(box, scale, line.tilt), type]}>
-      {direction && LEADING_MARK[direction]}
-      {spans?.map(({ text, color }, index) => (
-        <Text key={index} style={{ color }}>
-          {text}
-        </Text>
-      )) ?? line.text}
-    </Text>
-  );
 };
 
-const styles = StyleSheet.create({
-  line: { includeFontPadding: false, userSelect: 'none' },
-});
+/** `spans` follow `text`. */
+export type LineTextProps = {
+  style: ReturnType<typeof styleOf>;
+  text: string;
+  spans: Line['spans'];
+};
+
+export const PageLine = ({ line, scale }: { line: Line; scale: number }) => {
+  const { direction, spans } = line;
+  const text = (direction ? LEADING_MARK[direction] : '') + (spans ? '' : line.text);
+  return <LineText style={styleOf(line, scale)} text={text} spans={spans} />;
+};

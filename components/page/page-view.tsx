@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArticlePhoto } from '@/components/articles/article-photo';
 import { frameOf } from '@/components/page/frame';
+import { greeked, LEGIBLE_SIZE } from '@/components/page/greeking';
 import { PageArtwork } from '@/components/page/page-artwork';
 import { PageLine } from '@/components/page/page-line';
 import { PagePlaces } from '@/components/page/page-places';
@@ -11,13 +12,14 @@ import { Color, Size } from '@/constants/theme';
 import { usePageReady } from '@/hooks/issues/use-page-ready';
 import { useFaces } from '@/hooks/use-faces';
 import { grown } from '@/press/art/figures';
-import { PAGE_HEIGHT, PAGE_WIDTH, type Page } from '@/press/page';
+import { linesOf, PAGE_HEIGHT, PAGE_WIDTH, picturesOf, type Page } from '@/press/page';
 import type { PhotoSize } from '@/types/articles';
 
 type Props = {
   page: Page;
   width: number;
-  photoSize: PhotoSize;
+  /** For every photo, or for each in turn. */
+  photoSize: PhotoSize | PhotoSize[];
   /** Every typeface and photo has been drawn. */
   onReady?: () => void;
   /** A photo can't be loaded. */
@@ -27,13 +29,15 @@ type Props = {
   markedArticleId?: string;
 };
 
-const layersOf = ({ marks }: Page) => {
-  const figures = marks.filter((mark) => mark.kind === 'figure');
-  const pictures = marks.filter((mark) => mark.kind === 'picture');
-  const lines = marks.filter((mark) => mark.kind === 'line');
+const layersOf = (page: Page, scale: number) => {
+  const figures = page.marks.filter((mark) => mark.kind === 'figure');
+  const pictures = picturesOf(page);
+  const type = linesOf(page);
+  const lines = type.filter(({ size }) => size * scale >= LEGIBLE_SIZE);
+  const tiny = type.filter(({ size }) => size * scale < LEGIBLE_SIZE);
   return {
-    skies: marks.filter((mark) => mark.kind === 'sky'),
-    under: figures.filter(({ raised }) => !raised),
+    skies: page.marks.filter((mark) => mark.kind === 'sky'),
+    under: [...figures.filter(({ raised }) => !raised), ...greeked(tiny)],
     over: figures.filter(({ raised }) => raised),
     pictures,
     lines,
@@ -47,10 +51,10 @@ const MARK_MARGIN = 14;
 /** The one renderer. It multiplies every size, with no transform, so a page is sharp at any width. */
 export const PageView = memo((props: Props) => {
   const { page, width, photoSize, onReady, onError, onPressArticle, markedArticleId } = props;
-  const layers = useMemo(() => layersOf(page), [page]);
+  const scale = width / PAGE_WIDTH;
+  const layers = useMemo(() => layersOf(page, scale), [page, scale]);
   const hasFaces = useFaces(layers.faces);
   const reportLoaded = usePageReady(layers.photoKeys, hasFaces, onReady);
-  const scale = width / PAGE_WIDTH;
   const marked = page.places.find(({ id }) => id === markedArticleId);
 
   return (
@@ -63,11 +67,11 @@ export const PageView = memo((props: Props) => {
           <LinearGradient key={index} colors={colors} style={frameOf(box, scale)} />
         ))}
         <PageArtwork figures={layers.under} scale={scale} />
-        {layers.pictures.map(({ articleId, photo, box, radius, tilt }) => (
+        {layers.pictures.map(({ articleId, photo, box, radius, tilt }, index) => (
           <ArticlePhoto
             key={`${articleId} ${photo.key}`}
             photo={photo}
-            size={photoSize}
+            size={typeof photoSize === 'string' ? photoSize : photoSize[index]!}
             style={[frameOf(box, scale, tilt), { borderRadius: radius * scale }]}
             onLoad={() => reportLoaded(photo.key)}
             onError={onError}

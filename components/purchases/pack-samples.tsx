@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -17,7 +17,6 @@ import { Type } from '@/components/ui/type';
 import { PackText } from '@/constants/strings/purchases';
 import { DesignText } from '@/constants/strings/viewer';
 import { Space } from '@/constants/theme';
-import { useTurns } from '@/hooks/issues/use-turns';
 import { useSampleEdition } from '@/hooks/purchases/use-sample-edition';
 import { PACK_DESIGNS } from '@/lib/purchases/ownership';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '@/press/page';
@@ -28,14 +27,11 @@ const SURROUNDINGS = 320;
 /** On a short screen the sheet scrolls, rather than show a sample too small to judge. */
 const LEAST_WIDTH = 240;
 
-const Sample = memo(IssueCover);
-
 /** A full page in each of the pack's designs, side by side. */
 export const PackSamples = ({ initialDesign }: { initialDesign: DesignId }) => {
   const edition = useSampleEdition();
   const first = Math.max(0, PACK_DESIGNS.indexOf(initialDesign));
   const [index, setIndex] = useState(first);
-  const reach = useTurns(PACK_DESIGNS.length - 1);
 
   const contentWidth = useContentWidth();
   const slot = contentWidth + 2 * Space.gutter;
@@ -77,8 +73,9 @@ export const PackSamples = ({ initialDesign }: { initialDesign: DesignId }) => {
         {PACK_DESIGNS.map((design, place) => (
           <View key={design} style={[styles.slot, { width: slot }]}>
             <View accessible role="img" aria-label={PackText.sample(DesignText[design].name)}>
-              <Sample
-                edition={Math.abs(place - first) <= reach ? edition : undefined}
+              <IssueCover
+                edition={edition}
+                patient={place !== first}
                 design={design}
                 width={width}
               />

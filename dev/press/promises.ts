@@ -1,7 +1,16 @@
 // Checks finished pages against the promises in docs/press.md, knowing nothing of how they were set.
 import { PaperText } from '@/constants/strings/paper';
 import { headlineOf } from '@/press/copy/headline';
-import { PAGE_AREA, PAGE_HEIGHT, PAGE_WIDTH, type Box, type Line, type Page } from '@/press/page';
+import {
+  linesOf,
+  picturesOf,
+  PAGE_AREA,
+  PAGE_HEIGHT,
+  PAGE_WIDTH,
+  type Box,
+  type Line,
+  type Page,
+} from '@/press/page';
 import type { PressOptions } from '@/press/set-issue';
 import { inkOf } from '@/press/type/lines';
 import type { Article } from '@/types/articles';
@@ -23,9 +32,6 @@ export const holds = (outer: Box, inner: Box) =>
 export const overlap = (a: Box, b: Box) =>
   Math.min(rightOf(a), rightOf(b)) - Math.max(a.x, b.x) > SLIP &&
   Math.min(bottomOf(a), bottomOf(b)) - Math.max(a.y, b.y) > SLIP;
-
-export const linesOf = ({ marks }: Page) => marks.filter((mark) => mark.kind === 'line');
-export const picturesOf = ({ marks }: Page) => marks.filter((mark) => mark.kind === 'picture');
 
 /** The share of a photo that its box cuts off. */
 export const cropOf = (photo: { width: number; height: number }, { width, height }: Box) => {

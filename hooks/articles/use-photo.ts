@@ -1,6 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { PhotoLimits } from '@/constants/limits';
 import { queryClient } from '@/hooks/query-client';
 import { dropCachedPhoto, localPhotoUri } from '@/lib/articles/photo-cache';
 import { isOnline } from '@/lib/connection';
@@ -17,6 +18,19 @@ export const photoQuery = (key: string, size: PhotoSize) =>
     retry: (failures) => failures < 1 && isOnline(),
   });
 
+const smallCopyOf = (key: string) => queryClient.getQueryData(photoQuery(key, 'small').queryKey);
+
+/** Reduced to this share of its size, the small copy is as sharp as the full one. */
+const SHARP_REDUCTION = 0.8;
+
+/** The lighter of a photo's copies that is sharp in a box of so many pixels, and needs no download. */
+export const sizeWithin = (photo: Photo, width: number, height: number): PhotoSize => {
+  const longestEdge =
+    Math.max(photo.width, photo.height) * Math.max(width / photo.width, height / photo.height);
+  const sharp = longestEdge <= PhotoLimits.longestEdge.small * SHARP_REDUCTION;
+  return sharp && smallCopyOf(photo.key) ? 'small' : 'full';
+};
+
 export const usePhoto = ({ key, source }: Photo, size: PhotoSize) => {
   const query = useQuery({ ...photoQuery(key, size), enabled: source === undefined }, queryClient);
   const [unreadable, setUnreadable] = useState({ key, times: 0 });
@@ -26,8 +40,7 @@ export const usePhoto = ({ key, source }: Photo, size: PhotoSize) => {
   return {
     source: source ?? query.data,
     /** The small copy, when it is at hand, to show while the full one is on its way. */
-    standIn:
-      size === 'full' ? queryClient.getQueryData(photoQuery(key, 'small').queryKey) : undefined,
+    standIn: size === 'full' ? smallCopyOf(key) : undefined,
     failed: (query.isError && !query.isFetching) || timesUnreadable >= triesAllowed,
     retry: () => void query.refetch(),
     /** The file was purged or damaged: fetch it again, once. */

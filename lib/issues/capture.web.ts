@@ -13,9 +13,7 @@ export const capturePage = async (view: ViewInstance, pixelWidth: number, format
   const scale = pixelWidth / node.offsetWidth;
   const canvas = await snapdom.toCanvas(node, { scale, dpr: 1, embedFonts: true });
   const type = format === 'png' ? 'image/png' : 'image/jpeg';
-  const blob = await new Promise<Blob | null>((resolve) =>
-    canvas.toBlob(resolve, type, PAGE_JPEG_QUALITY),
-  );
-  if (!blob) throw new Error('The browser could not encode the page.');
-  return new Uint8Array(await blob.arrayBuffer());
+  // `toBlob` encodes only while the browser is idle, which takes three times as long.
+  const file = await fetch(canvas.toDataURL(type, PAGE_JPEG_QUALITY));
+  return new Uint8Array(await file.arrayBuffer());
 };

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { allPages } from '@/dev/press/pages';
-import { holds, linesOf, overlap } from '@/dev/press/promises';
+import { holds, overlap } from '@/dev/press/promises';
 import { generateWeek } from '@/dev/press/weeks';
 import { seasonOf } from '@/press/copy/season';
+import { linesOf } from '@/press/page';
 import { inkOf } from '@/press/type/lines';
 import { DESIGN_IDS } from '@/types/issues';
 

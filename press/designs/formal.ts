@@ -1,15 +1,6 @@
 import { Face } from '@/constants/fonts';
 import { PaperText } from '@/constants/strings/paper';
-import {
-  box,
-  cornersOf,
-  figure,
-  grown,
-  placed,
-  rect,
-  rule,
-  starPath,
-} from '@/press/art/figures';
+import { box, cornersOf, figure, grown, placed, rect, rule, starPath } from '@/press/art/figures';
 import { dateLabels, numberLabel } from '@/press/copy/folio';
 import { newsLabels } from '@/press/copy/labels';
 import { FLUSH, type Cell, type Design, type Folio } from '@/press/design';

@@ -99,8 +99,9 @@ export const measure = (text: string, wanted: FaceName, tracking = 0, limit = In
       const advance = advances[code];
       if (code > highest) highest = code;
       if (!advance) foreign = true;
-      if (!advance || JOINTS[code]) plain = false;
       else width += advance + tracking;
+      // A dash between spaces joins nothing.
+      if (!advance || (JOINTS[code] && text.charCodeAt(i + 1) > SPACE)) plain = false;
       continue;
     }
     if (plain && width <= limit) add(start, width);

@@ -17,7 +17,9 @@ const filesOf = (platform, ending) =>
 
 for (const platform of ['ios', 'android', 'web']) {
   test(`the ${platform} bundle holds nothing from dev/ or test/, and no secret key`, () => {
-    const sources = filesOf(platform, 'map').flatMap((text) => JSON.parse(text).sections.flatMap(({ map }) => map.sources));
+    const sources = filesOf(platform, 'map').flatMap((text) =>
+      JSON.parse(text).sections.flatMap(({ map }) => map.sources),
+    );
     expect(sources).toContain('/press/set-issue.ts');
     expect(sources.filter((source) => /^\/(dev|test|supabase)\//.test(source))).toEqual([]);
 

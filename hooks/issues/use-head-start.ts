@@ -52,11 +52,19 @@ const fetchAhead = async (
   }
 };
 
+/** The designs' typefaces, and the viewer's libraries, which are slow to start. */
+const warmUp = () =>
+  Promise.allSettled([
+    loadFaces(Object.values(Face)),
+    import('react-native-reanimated'),
+    import('react-native-gesture-handler'),
+  ]);
+
 /**
  * Fetches this week's issue and the last one ahead of need, so that they open at once and can be
  * read and shared without a connection.
  */
-export const useOfflineCopies = () => {
+export const useHeadStart = () => {
   const { family } = useFamily();
   const thisWeek = useThisWeek();
   const articles = useWeek(thisWeek).edition?.articles;
@@ -64,10 +72,7 @@ export const useOfflineCopies = () => {
   const online = useOnline();
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => void loadFaces(Object.values(Face)).catch(() => {}),
-      START_AFTER_MS,
-    );
+    const timer = setTimeout(warmUp, START_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 
