@@ -1,16 +1,19 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { FaceName } from '@/constants/fonts';
 import { facesAreLoaded, loadFaces } from '@/lib/fonts';
 
-/** Loads typefaces when they are first needed, and says whether all of them are ready. */
-export const useFaces = (faces: readonly FaceName[]) => {
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      if (!facesAreLoaded(faces)) loadFaces(faces).then(notify, notify);
-      return () => {};
-    },
-    [faces],
-  );
-  return useSyncExternalStore(subscribe, () => facesAreLoaded(faces));
+export type FacesState = 'loading' | 'loaded' | 'failed';
+
+/** Loads typefaces when they are first needed. Only a browser, which downloads them, can fail to. */
+export const useFaces = (faces: readonly FaceName[]): FacesState => {
+  const [tried, setTried] = useState<readonly FaceName[]>();
+  const loaded = facesAreLoaded(faces);
+  useEffect(() => {
+    const settle = () => setTried(faces);
+    if (!loaded) loadFaces(faces).then(settle, settle);
+  }, [faces, loaded]);
+
+  if (loaded) return 'loaded';
+  return tried === faces ? 'failed' : 'loading';
 };

@@ -40,7 +40,7 @@ export type Cell = {
   picture: Picture | null;
   /** The room kept beside the headline. */
   badge: Box | null;
-  /** A short note with all or half of a page to itself, set with room for a frame. */
+  /** A note that leads a thin page, set with room for a frame. */
   poster: boolean;
 };
 
@@ -53,7 +53,7 @@ export type Design = {
   /** Where the articles go. Both are equally wide. */
   areas: { front: Box; following: Box };
   gap: number;
-  /** How many ordinary articles it likes on a page. */
+  /** How many ordinary articles it likes on a page, up to 6. No page has more than one over. */
   perPage: number;
   /** The widths that it likes for the lead, in twelfths: on the front page, the next, and so round. */
   leads: number[][];
@@ -80,7 +80,7 @@ export type Design = {
   };
   /** Padding inside an article's box: with a photo, without one, and without one on a poster. */
   insets: { photo: Inset; note: Inset; poster: Inset };
-  centredNotes?: boolean;
+  centredQuotes?: boolean;
 
   /** Prints only this many articles whole, and lists the rest as headlines. */
   digest?: {

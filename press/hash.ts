@@ -1,5 +1,5 @@
 /** FNV-1a. The press's only source of variety, so the same input always gives the same page. */
-export const hashOf = (text: string) => {
+const hashOf = (text: string) => {
   let hash = 0x811c9dc5;
   for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193);
   return hash >>> 0;

@@ -71,7 +71,7 @@ export type Figure = {
 };
 
 /** A wash of colour from top to bottom, under everything else. */
-export type Sky = { kind: 'sky'; box: Box; colors: [string, string] };
+type Sky = { kind: 'sky'; box: Box; colors: [string, string] };
 
 export type Mark = Line | Picture | Figure | Sky;
 

@@ -13,7 +13,7 @@ import { Type } from '@/components/ui/type';
 import { CodeText, WelcomeText } from '@/constants/strings/account';
 import { Space } from '@/constants/theme';
 import { useAttempt } from '@/hooks/account/use-attempt';
-import { useDrawingWidth } from '@/hooks/account/use-drawing-width';
+import { useDrawingWidth } from '@/hooks/use-drawing-width';
 import { passwordResetFor, sendCode, signInWithCode } from '@/lib/account/sign-in';
 import type { CodeMail } from '@/types/account';
 

@@ -15,7 +15,7 @@ import { CommonText } from '@/constants/strings/common';
 import { PrivacyText } from '@/constants/strings/privacy';
 import { Space } from '@/constants/theme';
 import { useArrival } from '@/hooks/account/use-arrival';
-import { useDrawingWidth } from '@/hooks/account/use-drawing-width';
+import { useDrawingWidth } from '@/hooks/use-drawing-width';
 import type { CodeMail } from '@/types/account';
 
 const MARK_WIDTH = 176;

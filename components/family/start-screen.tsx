@@ -12,7 +12,7 @@ import { Type } from '@/components/ui/type';
 import { StartText } from '@/constants/strings/family';
 import { Space } from '@/constants/theme';
 import { useArrival } from '@/hooks/account/use-arrival';
-import { useDrawingWidth } from '@/hooks/account/use-drawing-width';
+import { useDrawingWidth } from '@/hooks/use-drawing-width';
 
 const FLOCK_WIDTH = 280;
 

@@ -38,6 +38,7 @@ export const ArchiveScreen = () => {
       <TabTitle title={ArchiveText.title} />
       <FlashList
         {...refresh}
+        tabIndex={0}
         data={weeks}
         keyExtractor={(week) => week}
         renderItem={({ item: week, index }) => (

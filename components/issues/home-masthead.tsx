@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Dateline } from '@/components/ui/dateline';
 import { Rule } from '@/components/ui/rule';
+import { useContentWidth } from '@/components/ui/screen';
 import { Type } from '@/components/ui/type';
 import { HomeText } from '@/constants/strings/issues';
 import { Space } from '@/constants/theme';
@@ -9,7 +10,10 @@ import { useFamily } from '@/hooks/family/use-family';
 import { useToday } from '@/hooks/family/use-today';
 import { daysAfter, weekOf } from '@/lib/calendar';
 import { lengthOf } from '@/lib/text';
-import { weekLabel } from '@/press/copy/dates';
+import { monthLabel, weekLabel } from '@/press/copy/dates';
+
+/** The least width in which a month's full name shares a line with "Closes Sunday". */
+const ROOM_FOR_MONTHS = 345;
 
 /** Longer names step down a size, so that the two buttons stay in view. */
 const nameplateKind = (name: string) => {
@@ -21,6 +25,9 @@ export const HomeMasthead = () => {
   const { paperName } = useFamily().family;
   const today = useToday();
   const monday = weekOf(today);
+  const width = useContentWidth();
+  const sunday = daysAfter(monday, 6);
+  const spansMonths = monthLabel(monday) !== monthLabel(sunday);
   return (
     <View>
       <Type kind={nameplateKind(paperName)} role="heading" centred style={styles.name}>
@@ -28,8 +35,8 @@ export const HomeMasthead = () => {
       </Type>
       <Rule weight="thick" />
       <Dateline
-        start={weekLabel(monday, { year: true })}
-        end={today === daysAfter(monday, 6) ? HomeText.closesTonight : HomeText.closesSunday}
+        start={weekLabel(monday, { year: true, short: width < ROOM_FOR_MONTHS || spansMonths })}
+        end={today === sunday ? HomeText.closesTonight : HomeText.closesSunday}
         endTone="accent"
       />
       <Rule weight="thin" />

@@ -2,7 +2,7 @@ import { d, figure } from '@/press/art/figures';
 import type { Figure, Line } from '@/press/page';
 
 /** In points on the screen. Nobody can make out smaller letters. */
-export const LEGIBLE_SIZE = 3.6;
+export const LEGIBLE_SIZE = 2.8;
 
 const wordBars = ({ text, x, width, baseline, size }: Line) => {
   const letter = width / text.length;
@@ -21,7 +21,7 @@ export const greeked = (lines: Line[]) => {
   for (const line of lines) {
     const last = figures.at(-1);
     if (last?.fill === line.color && last.tilt === line.tilt) last.path += wordBars(line);
-    else figures.push(figure(wordBars(line), { fill: line.color, opacity: 0.5, tilt: line.tilt }));
+    else figures.push(figure(wordBars(line), { fill: line.color, opacity: 0.42, tilt: line.tilt }));
   }
   return figures;
 };

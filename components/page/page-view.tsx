@@ -9,21 +9,17 @@ import { PageArtwork } from '@/components/page/page-artwork';
 import { PageLine } from '@/components/page/page-line';
 import { PagePlaces } from '@/components/page/page-places';
 import { Color, Size } from '@/constants/theme';
-import { usePageReady } from '@/hooks/issues/use-page-ready';
+import { usePageReady, type PageListeners } from '@/hooks/issues/use-page-ready';
 import { useFaces } from '@/hooks/use-faces';
 import { grown } from '@/press/art/figures';
 import { linesOf, PAGE_HEIGHT, PAGE_WIDTH, picturesOf, type Page } from '@/press/page';
 import type { PhotoSize } from '@/types/articles';
 
-type Props = {
+type Props = PageListeners & {
   page: Page;
   width: number;
   /** For every photo, or for each in turn. */
   photoSize: PhotoSize | PhotoSize[];
-  /** Every typeface and photo has been drawn. */
-  onReady?: () => void;
-  /** A photo can't be loaded. */
-  onError?: () => void;
   /** Without it the page is only a picture, which screen readers pass over. */
   onPressArticle?: (id: string) => void;
   markedArticleId?: string;
@@ -50,11 +46,11 @@ const MARK_MARGIN = 14;
 
 /** The one renderer. It multiplies every size, with no transform, so a page is sharp at any width. */
 export const PageView = memo((props: Props) => {
-  const { page, width, photoSize, onReady, onError, onPressArticle, markedArticleId } = props;
+  const { page, width, photoSize, onMissing, onPressArticle, markedArticleId } = props;
   const scale = width / PAGE_WIDTH;
   const layers = useMemo(() => layersOf(page, scale), [page, scale]);
-  const hasFaces = useFaces(layers.faces);
-  const reportLoaded = usePageReady(layers.photoKeys, hasFaces, onReady);
+  const faces = useFaces(layers.faces);
+  const reportLoaded = usePageReady(layers.photoKeys, faces, props);
   const marked = page.places.find(({ id }) => id === markedArticleId);
 
   return (
@@ -74,11 +70,11 @@ export const PageView = memo((props: Props) => {
             size={typeof photoSize === 'string' ? photoSize : photoSize[index]!}
             style={[frameOf(box, scale, tilt), { borderRadius: radius * scale }]}
             onLoad={() => reportLoaded(photo.key)}
-            onError={onError}
+            onError={() => onMissing?.('photo')}
           />
         ))}
         <PageArtwork figures={layers.over} scale={scale} />
-        {hasFaces &&
+        {faces !== 'loading' &&
           layers.lines.map((line, index) => <PageLine key={index} line={line} scale={scale} />)}
         {marked && (
           <View

@@ -70,6 +70,10 @@ export const ShareText = {
       title: "A photo couldn't be loaded",
       body: 'The page would have a gap in it. Check your connection and try again.',
     },
+    typeface: {
+      title: "The design's lettering couldn't be loaded",
+      body: 'Check your connection, then try again.',
+    },
     device: {
       title: "The page couldn't be shared",
       body: 'This device may be short of space. Free some, then try again.',

@@ -59,7 +59,10 @@ export const createPerson = async (
 };
 
 /** Buys a product from the fake store, and returns the receipt. */
-export const grantProduct = async (person: Person, productId: 'style_pack' | 'family_plan') => {
+export const grantProduct = async (
+  person: Pick<Person, 'client'>,
+  productId: 'style_pack' | 'family_plan',
+) => {
   const expiry = productId === 'family_plan' ? Date.now() + PLAN_TERM_MS : '';
   const receipt = `fake:${productId}:${randomUUID()}:${expiry}`;
   await callFunction(person, 'check-entitlements', { receipts: [receipt] });

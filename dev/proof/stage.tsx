@@ -14,8 +14,9 @@ let drawings = 0;
 
 const draw = (index: number) =>
   new Promise<ViewInstance>((onDrawn, reject) => {
-    const onMissingPhoto = () => reject(new Error(`A photo on page ${index + 1} can't be read.`));
-    const drawing = { step: 'drawing', order, index, onDrawn, onMissingPhoto } as const;
+    const onMissing = (what: string) =>
+      reject(new Error(`A ${what} on page ${index + 1} can't be read.`));
+    const drawing = { step: 'drawing', order, index, onDrawn, onMissing } as const;
     root.render(<ExportStage key={++drawings} drawing={drawing} />);
   });
 

@@ -27,7 +27,8 @@ export const forgetWhenAccessEnds = () => {
       predicate: (query) => !matchQuery({ queryKey, exact: true }, query),
     });
     void clearPhotoCache();
-    for (const reminder of REMINDERS) void reminderSchedule?.remove(reminder);
+    // With Settings out of reach, there would be no way to turn these off.
+    void Promise.allSettled(REMINDERS.map((reminder) => reminderSchedule?.remove(reminder)));
   };
 
   const watchers = [

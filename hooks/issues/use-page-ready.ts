@@ -1,16 +1,26 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-/**
- * Calls `onReady` once a page has its typefaces and all its photos. Returns what each photo calls
- * when it has loaded.
- */
-export const usePageReady = (photoKeys: string[], hasFaces: boolean, onReady?: () => void) => {
+import type { FacesState } from '@/hooks/use-faces';
+
+export type PagePart = 'photo' | 'typeface';
+
+export type PageListeners = {
+  /** Every typeface and photo has loaded. */
+  onReady?: () => void;
+  onMissing?: (part: PagePart) => void;
+};
+
+/** Tells the listeners how a page's loading ends. Returns what each photo calls when it has loaded. */
+export const usePageReady = (photoKeys: string[], faces: FacesState, listeners: PageListeners) => {
   const loaded = useRef(new Set<string>());
   const report = () => {
-    if (hasFaces && photoKeys.every((key) => loaded.current.has(key))) onReady?.();
+    if (faces === 'failed') listeners.onMissing?.('typeface');
+    if (faces === 'loaded' && photoKeys.every((key) => loaded.current.has(key))) {
+      listeners.onReady?.();
+    }
   };
   const reportNow = useEffectEvent(report);
-  useEffect(() => reportNow(), [photoKeys, hasFaces]);
+  useEffect(() => reportNow(), [photoKeys, faces]);
 
   return (key: string) => {
     if (loaded.current.has(key)) return;

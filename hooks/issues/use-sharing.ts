@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import type { ViewInstance } from 'react-native';
 
+import type { PagePart } from '@/hooks/issues/use-page-ready';
 import { capturePage } from '@/lib/issues/capture';
 import { exportFiles, type Order } from '@/lib/issues/export';
 import { FILES_PER_SHARE, handOver } from '@/lib/issues/hand-over';
@@ -16,14 +17,18 @@ export type Drawing = {
   order: Order;
   index: number;
   onDrawn: (view: ViewInstance) => void;
-  onMissingPhoto: () => void;
+  onMissing: (part: PagePart) => void;
 };
 /** `handing` is a lone parcel that is with the system's share sheet. */
 export type Ready = { step: 'handing' | 'ready'; order: Order; parcels: Parcel[] };
-export type Stopped = { step: 'stopped'; order: Order; problem: 'photo' | 'device' };
+export type Stopped = { step: 'stopped'; order: Order; problem: PagePart | 'device' };
 export type Sharing = Drawing | Ready | Stopped;
 
-const MISSING_PHOTO = new Error('A photo on the page did not load.');
+class MissingPart extends Error {
+  constructor(readonly part: PagePart) {
+    super(`A ${part} on the page did not load.`);
+  }
+}
 
 const parcelsOf = (files: SharedFile[]): Parcel[] =>
   Array.from({ length: Math.ceil(files.length / FILES_PER_SHARE) }, (_, place) => {
@@ -49,7 +54,11 @@ export const useSharing = (onFinished: (downloaded: boolean) => void) => {
   };
 
   const stop = (order: Order, error: unknown) =>
-    advance({ step: 'stopped', order, problem: error === MISSING_PHOTO ? 'photo' : 'device' });
+    advance({
+      step: 'stopped',
+      order,
+      problem: error instanceof MissingPart ? error.part : 'device',
+    });
 
   const send = async ({ order, parcels }: Ready, parcel: Parcel) => {
     if (order !== current.current || sheetIsOpen.current) return;
@@ -77,7 +86,7 @@ export const useSharing = (onFinished: (downloaded: boolean) => void) => {
         order,
         index,
         onDrawn,
-        onMissingPhoto: () => reject(MISSING_PHOTO),
+        onMissing: (part) => reject(new MissingPart(part)),
       }),
     );
 

@@ -1,9 +1,7 @@
 import { noteMembership, sessionStore, setAccount } from '@/lib/account/session';
 import { eraseUnsentWork } from '@/lib/articles/unsent-rows';
-import { reminderSchedule } from '@/lib/issues/reminders';
 import { callFunction } from '@/lib/request';
 import { detachedClient, takeTokens } from '@/lib/supabase';
-import { REMINDERS } from '@/types/reminders';
 
 /**
  * Signs out this device at once, and tells the server afterwards. With an expired token and no
@@ -14,8 +12,6 @@ export const signOut = async () => {
   const tokens = await takeTokens();
   setAccount(null);
   void detachedClient(tokens).auth.signOut({ scope: 'local' });
-  // With Settings out of reach, there would be no way to turn these off.
-  void Promise.allSettled(REMINDERS.map((reminder) => reminderSchedule?.remove(reminder)));
 };
 
 export const deleteAccount = async () => {

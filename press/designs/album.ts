@@ -103,7 +103,7 @@ export const album: Design = {
     note: { x: 28, top: 22, bottom: 18 },
     poster: { x: 64, top: 52, bottom: 52 },
   },
-  centredNotes: true,
+  centredQuotes: true,
 
   furnish: (folio) => {
     const height = folio.index === 0 ? 118 : 78;

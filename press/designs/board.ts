@@ -16,7 +16,14 @@ import {
 import { numberLabel, stackedDates } from '@/press/copy/folio';
 import { captionLabels } from '@/press/copy/labels';
 import type { Cell, Design, Folio } from '@/press/design';
-import { footLine, matterOf, nameplate, ornaments, runningHead } from '@/press/designs/furniture';
+import {
+  footLine,
+  keyline,
+  matterOf,
+  nameplate,
+  ornaments,
+  runningHead,
+} from '@/press/designs/furniture';
 import { diceOf } from '@/press/hash';
 import { PAGE_HEIGHT, PAGE_WIDTH, type Box, type Mark } from '@/press/page';
 import { fitText } from '@/press/type/lines';
@@ -142,6 +149,7 @@ export const board: Design = {
   dress: (cell) =>
     pinned(cardOf(cell), cell.picture ? WHITE : NOTES[(cell.rank + 1) % NOTES.length]!, cell.rank, [
       ...ornaments(cell, (spot, scale) => placed(SQUIGGLE, spot, scale)),
+      ...keyline(cell, '#DDD8CE'),
       ...matterOf(cell),
     ]),
 };

@@ -21,7 +21,14 @@ import {
 import { dateLabels, numberLabel } from '@/press/copy/folio';
 import { newsLabels } from '@/press/copy/labels';
 import type { Cell, Design, Folio } from '@/press/design';
-import { footLine, matterOf, nameplate, ornaments, runningHead } from '@/press/designs/furniture';
+import {
+  footLine,
+  keyline,
+  matterOf,
+  nameplate,
+  ornaments,
+  runningHead,
+} from '@/press/designs/furniture';
 import { diceOf } from '@/press/hash';
 import { LEAN, PAGE_HEIGHT, PAGE_WIDTH, type Box, type Line } from '@/press/page';
 import { fitText, inkOf, setLabel } from '@/press/type/lines';
@@ -188,6 +195,7 @@ const dress = (cell: Cell) => {
       ? placed(CATEGORY_DOODLES[article.event.category], centreOf(badge), badge.width / 100, -5)
       : []),
     ...doodles(cell),
+    ...keyline(cell, pen.tint),
     ...lines.flatMap(marker),
     ...matterOf({ ...cell, lines }),
   ];

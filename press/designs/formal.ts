@@ -6,6 +6,7 @@ import { newsLabels } from '@/press/copy/labels';
 import { FLUSH, type Cell, type Design, type Folio } from '@/press/design';
 import {
   footLine,
+  keyline,
   matterOf,
   nameplate,
   ornaments,
@@ -108,6 +109,7 @@ export const formal: Design = {
   dress: (cell) => [
     ...(cell.poster ? frame(cell) : []),
     ...ornaments(cell, (spot, scale) => placed(FLEURON, spot, scale)),
+    ...keyline(cell, HAIRLINE),
     ...matterOf(cell),
   ],
   divide: ({ box: seam, depth }) => [

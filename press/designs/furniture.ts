@@ -1,5 +1,5 @@
 // The parts of a page's furniture that the designs share.
-import { box, centreOf, type Point } from '@/press/art/figures';
+import { box, centreOf, rect, type Point } from '@/press/art/figures';
 import { creditLabels, dateLabels, numberLabel, pageLabel } from '@/press/copy/folio';
 import type { Cell, Folio } from '@/press/design';
 import type { Align, Box, Line, Mark } from '@/press/page';
@@ -15,12 +15,7 @@ export const spanOf = (lines: Line[]) => ({
 });
 
 /** The number over its dates, at the right of a box. */
-export const numberAndDates = (
-  folio: Folio,
-  style: Style,
-  within: Box,
-  size = folio.print.label,
-) => {
+const numberAndDates = (folio: Folio, style: Style, within: Box, size = folio.print.label) => {
   const leading = size * 1.3;
   const middle = within.y + within.height / 2;
   const width = Math.min(within.width, size * 15);
@@ -55,6 +50,10 @@ export const footLine = (
 /** An article's own photo and lines. */
 export const matterOf = ({ picture, lines }: Cell): Mark[] =>
   picture ? [picture, ...lines] : lines;
+
+/** A fine line round a photo, so that a white sky does not run into the paper. */
+export const keyline = ({ picture }: Cell, stroke: string) =>
+  picture ? [rect(picture.box, { stroke, weight: 2 }, picture.radius)] : [];
 
 /** Draws an ornament above an article and another below it, if it leaves room, and to suit that room. */
 export const ornaments = (

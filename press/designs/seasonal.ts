@@ -10,7 +10,14 @@ import { dateLabels, numberLabel } from '@/press/copy/folio';
 import { joined, newsLabels } from '@/press/copy/labels';
 import type { Season } from '@/press/copy/season';
 import { FLUSH, type Design, type Folio, type Seam } from '@/press/design';
-import { footLine, matterOf, nameplate, ornaments, runningHead } from '@/press/designs/furniture';
+import {
+  footLine,
+  keyline,
+  matterOf,
+  nameplate,
+  ornaments,
+  runningHead,
+} from '@/press/designs/furniture';
 import { PAGE_WIDTH, type Mark } from '@/press/page';
 import { setLabel } from '@/press/type/lines';
 
@@ -128,6 +135,7 @@ export const seasonal = (season: Season): Design => {
           ),
         ),
       ),
+      ...keyline(cell, scene.rule),
       ...matterOf(cell),
     ],
     divide: (seam) => garland(seam, scene),

@@ -27,7 +27,7 @@ export type Body = {
 };
 
 export const COLUMN_GAP = 28;
-export const DROP_CAP = { lines: 2, gap: 0.25 };
+const DROP_CAP = { lines: 2, gap: 0.25 };
 /** Lora's capitals, in ems. */
 const CAP_HEIGHT = 0.7;
 
@@ -40,7 +40,7 @@ const Measure = { least: 7, longWord: 10, easyFrom: 12.5, easyTo: 30 };
 /** A byline joins the last line only where it would otherwise leave a long blank. */
 const RUN_IN_WIDTH = 440;
 
-export const leastWidthOf = ({ galley, size }: Voice) =>
+const leastWidthOf = ({ galley, size }: Voice) =>
   size *
   Math.max(
     Math.min(Measure.least, galley.widestParagraph / 4),

@@ -1,5 +1,5 @@
 import type { Design, Inset } from '@/press/design';
-import type { Story } from '@/press/layout/story';
+import { isQuote, type Story } from '@/press/layout/story';
 import { PAGE_AREA } from '@/press/page';
 import type { Style } from '@/press/type/lines';
 import type { Galley } from '@/press/type/measure';
@@ -50,7 +50,7 @@ export const tightBrief = (story: Story, design: Design, leastPhoto: number): Br
     lead: false,
     poster: false,
     loose: false,
-    centred: aspect === 0 && design.centredNotes === true,
+    centred: design.centredQuotes === true && isQuote(story),
     inset: aspect > 0 ? design.insets.photo : design.insets.note,
     badge: article && design.badge ? Math.round(design.badge(article) * print.label) : 0,
     label: print.label,

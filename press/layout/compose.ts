@@ -15,10 +15,11 @@ type Column = { x: number; y: number; width: number; align: Align };
 
 const paragraphAlign = ({ align }: Column) => (align === 'center' ? align : 'start');
 
-const setHead = ({ design: { type }, label, badge }: Brief, head: Head, column: Column) => {
+const setHead = ({ design: { type }, story, label, badge }: Brief, head: Head, column: Column) => {
   const { kicker, kickerHeight, size, indent } = head;
   const { align } = column;
-  const headline = balance(head.headline);
+  // Evening out the lines would only move the place where a long word is cut.
+  const headline = head.headline.galley === story.headline ? balance(head.headline) : head.headline;
   const leading = size * leadingOf(headline.galley, type.headline);
   const spare = head.height - kickerHeight - headline.ends.length * leading;
   const x = align === 'left' ? column.x + indent : column.x;

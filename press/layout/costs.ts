@@ -14,13 +14,13 @@ export const Cost = {
   runaround: 0.5,
   /** For a headline or a photo on the wrong side of the line between the lead and the rest. */
   outshoneLead: 2.5,
-  strandedWord: 0.35,
+  strandedWord: 0.8,
   cutWord: 1.5,
   /** For a kicker or byline on two lines. */
   brokenLabel: 0.35,
   extraColumn: 0.3,
   /** For reading down one stack of articles and then back up to the top of another. */
-  twoStacks: 0.8,
+  twoStacks: 3,
   /** For a lead of another width than this page's turn. */
   sameAgain: 0.9,
 } as const;

@@ -2,13 +2,14 @@
 import { STANDARD_PRINT } from '@/press/design';
 import type { Brief } from '@/press/layout/brief';
 import { COLUMNS, type Grid } from '@/press/layout/grid';
-import { isQuote, isShort, quoteScale, quoteVoices, textVoices } from '@/press/layout/voices';
+import { isQuote, isShort, SHORT_TEXT } from '@/press/layout/story';
+import { quoteScale, quoteVoices, textVoices } from '@/press/layout/voices';
 import { PAGE_AREA } from '@/press/page';
 import { lengthOf, type Galley } from '@/press/type/measure';
 import { ladder } from '@/press/type/wrap';
 
 /** A page with so few articles, or with this many times the room that they want, is a poster. */
-const POSTER = { articles: 2, room: 1.5, headline: 68 };
+const POSTER = { articles: 2, room: 1.5, roomForQuotes: 1.1, headline: 68 };
 /** In standard print: for one article, for two, and for more. */
 const LARGEST_BODY = [52, 44, 38];
 const SMALLEST_BODY = [38, 30];
@@ -99,8 +100,10 @@ export const briefsAt = (tight: Brief[], grid: Grid, size: number) => {
   const headlines = granted.headlines.map((each, index) =>
     Math.round(Math.min(LARGEST_HEADLINE * (index === 0 ? 1 : 0.65), each * swell)),
   );
+  const alone = tight.length === 1;
   const few = tight.length <= POSTER.articles;
-  const poster = few || spare > POSTER.room;
+  const allQuotes = tight.every(({ story }) => isQuote(story));
+  const poster = few || spare > (allQuotes ? POSTER.roomForQuotes : POSTER.room);
 
   // The lines between the lead and the rest, for headlines and for photos.
   const topHeadline =
@@ -113,20 +116,21 @@ export const briefsAt = (tight: Brief[], grid: Grid, size: number) => {
     const { story } = smallest;
     const lead = index === 0;
     const quote = isQuote(story);
-    const framed = quote && poster && lead;
+    const framed = alone ? story.aspect === 0 : quote && poster && lead;
     // In a frame the quote is the display type, and its headline only introduces it.
-    const introduces = framed && story.article !== null;
+    const introduces = framed && quote && story.article !== null;
     const ideal = Math.min(
       headlines[index]!,
       introduces ? Math.max(POSTER.headline, topHeadline + 2) : Infinity,
     );
+    const displayed = alone ? isShort(story) : quote && poster;
     const label = Math.max(smallest.label, Math.min(LARGEST_LABEL, Math.round(size * 0.58)));
     const brief: Brief = {
       ...smallest,
       lead,
       poster,
       loose: few,
-      centred: (quote && poster) || (tight.length === 1 && isShort(story)) || smallest.centred,
+      centred: (framed ? isShort(story, 2 * SHORT_TEXT) : displayed) || smallest.centred,
       inset: framed ? design.insets.poster : smallest.inset,
       badge: Math.round((smallest.badge * label) / smallest.label),
       label,

@@ -15,7 +15,7 @@ export const LEFT_PARTS: Record<number, number[]> = {
 /** Heights are whole rows. A row is at least this high, and a height includes the gap below it. */
 const LEAST_ROW = 16;
 
-export const rowsIn = (height: number, gap: number) => Math.floor((height + gap) / LEAST_ROW);
+const rowsIn = (height: number, gap: number) => Math.floor((height + gap) / LEAST_ROW);
 
 export const rowsFor = (height: number, gap: number) => Math.ceil((height + gap) / LEAST_ROW);
 

@@ -60,6 +60,7 @@ export const headsFor = (brief: Brief, width: number) => {
       sizeCost(brief, size) +
       (room * typeHeight - headline.ink * size * size * leading) * Cost.blank +
       (lines > MOST_EASY_LINES ? (lines - MOST_EASY_LINES) * 0.5 : 0) +
+      (headline.galley === story.headline ? 0 : 2 * Cost.cutWord) +
       (kickerLines > 1 ? Cost.brokenLabel : 0);
     return { kicker, kickerHeight, headline, size, indent, height, free, cost };
   };

@@ -1,5 +1,3 @@
-const MOST_PER_PAGE = 7;
-
 /** Up to this share of a page, articles at their smallest leave room for a lead and large photos. */
 const ROOMY = 0.74;
 
@@ -19,7 +17,7 @@ export const pageStarts = ({ count, perPage, fullness }: Costing) => {
   const best = [{ cost: 0, from: 0 }];
   for (let to = 1; to <= count; to++) {
     best[to] = { cost: Infinity, from: to - 1 };
-    for (let from = to - 1; from >= 0 && to - from <= MOST_PER_PAGE; from--) {
+    for (let from = to - 1; from >= 0 && to - from <= perPage + 1; from--) {
       const articles = to - from;
       const full = fullness(from, to);
       if (full > 1 && articles > 1) break;

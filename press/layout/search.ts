@@ -29,8 +29,10 @@ type Options = {
   leadColumns: number[];
 };
 
-/** A shape is tried at greater heights until it costs this much more than the best one there. */
+/** Where a shape costs this much more than the best one, its next two heights are passed over. */
 const HOPELESS = 3;
+/** Times `reach`: heights that cost a run this much more than its best are dropped. */
+const UNLIKELY = 12;
 
 /** The cheapest arrangement that keeps the articles in order and fills the grid, if there is one. */
 export const search = (briefs: Brief[], grid: Grid, { reach, leadColumns }: Options) => {
@@ -60,8 +62,7 @@ export const search = (briefs: Brief[], grid: Grid, { reach, leadColumns }: Opti
         Math.max(first, Math.ceil((shape.height + stretch + padding) / row)),
       );
       for (let rows = first; rows <= last; rows++) {
-        if (floor >= costs[rows]!) continue;
-        if (tryAt(shape, rows) > costs[rows]! + HOPELESS) rows++;
+        if (floor < costs[rows]! && tryAt(shape, rows) > costs[rows]! + HOPELESS) rows += 2;
       }
       return ceiling;
     });
@@ -86,6 +87,8 @@ export const search = (briefs: Brief[], grid: Grid, { reach, leadColumns }: Opti
       const lower = tableOf(cut, to, columns);
       const below = lower.costs;
       for (let at = upper.low; at <= upper.high; at++) {
+        // Three rows are the same page whichever cut comes first.
+        if (upper.ats[at]! > 0 && reach < Infinity) continue;
         const above = upper.costs[at]!;
         const last = Math.min(high, at + lower.high);
         for (let rows = Math.max(low, at + lower.low); rows <= last; rows++) {
@@ -104,6 +107,7 @@ export const search = (briefs: Brief[], grid: Grid, { reach, leadColumns }: Opti
       for (const at of parts) {
         if (leastOf(from, cut, at) > high || leastOf(cut, to, columns - at) > high) continue;
         const left = tableOf(from, cut, at);
+        if (left.low > Math.min(high, left.high) || left.high < low) continue;
         const right = tableOf(cut, to, columns - at);
         const last = Math.min(high, left.high, right.high);
         for (let rows = Math.max(low, left.low, right.low); rows <= last; rows++) {
@@ -141,7 +145,9 @@ export const search = (briefs: Brief[], grid: Grid, { reach, leadColumns }: Opti
     if (table.low > table.high) return table;
     if (to - from === 1) fillWithShapes(table, briefs[from]!, columns);
     else fillWithCuts(table, from, to, columns);
-    while (table.low <= table.high && table.costs[table.low] === Infinity) table.low++;
+    const bound = Math.min(...table.costs.subarray(table.low, table.high + 1)) + UNLIKELY * reach;
+    while (table.low <= table.high && table.costs[table.low]! >= bound) table.low++;
+    while (table.low < table.high && table.costs[table.high]! >= bound) table.high--;
     return table;
   };
 

@@ -3,7 +3,7 @@ import { asOneLine, asParagraphs } from '@/press/copy/clean';
 import { headlineOf } from '@/press/copy/headline';
 import type { Design, Print } from '@/press/design';
 import { galleyOf } from '@/press/type/lines';
-import type { Galley } from '@/press/type/measure';
+import { lengthOf, type Galley } from '@/press/type/measure';
 import { wrap, type Wrap } from '@/press/type/wrap';
 import type { Article } from '@/types/articles';
 
@@ -21,6 +21,15 @@ export type Story = {
   aspect: number;
   print: Print;
 };
+
+/** In ems: about 130 letters. */
+export const SHORT_TEXT = 62;
+
+export const isShort = ({ body }: Story, most = SHORT_TEXT) =>
+  lengthOf(body) < most && body.stops.length < 4;
+
+/** A short note with no photo is set as a quote. */
+export const isQuote = (story: Story) => story.aspect === 0 && isShort(story);
 
 export const storyOf = (article: Article, rank: number, design: Design, print: Print): Story => {
   const { type } = design;

@@ -1,20 +1,14 @@
 // The sizes and faces in which an article's text may be set on a page.
 import type { Brief, Voice } from '@/press/layout/brief';
-import type { Story } from '@/press/layout/story';
+import { SHORT_TEXT, type Story } from '@/press/layout/story';
 import { galleyOf } from '@/press/type/lines';
 import { lengthOf } from '@/press/type/measure';
 
-/** In ems: about 130 letters. A note this short, with no photo, is set as a quote. */
-const QUOTE_LENGTH = 62;
 const QUOTE_STEP = 1.13;
 const LARGEST_QUOTE = 200;
 /** J and Q would hang into the line below. */
 const DROP_CAP_START = /^[A-IK-PR-Z][a-z]/;
 const DROP_CAP_LENGTH = 45;
-
-export const isShort = ({ body }: Story) => lengthOf(body) < QUOTE_LENGTH && body.stops.length < 4;
-
-export const isQuote = (story: Story) => story.aspect === 0 && isShort(story);
 
 const asQuote = ({ story, design }: Brief) => {
   const style = design.type.quote;
@@ -38,16 +32,17 @@ export const textVoices = (brief: Brief, size: number) => {
   if (poster || (lead && aspect === 0)) voices.push(resized(1.32, 0.3));
   if (poster) voices.push(resized(0.9, 0.6), resized(0.78, 2.5), resized(0.66, 6));
   // A few words beside a photo can be a caption in display type.
-  if (aspect > 0 && lengthOf(body) < QUOTE_LENGTH / (poster ? 1 : 2)) {
+  if (aspect > 0 && lengthOf(body) < SHORT_TEXT / (poster ? 1 : 2)) {
     const caption = asQuote(brief);
-    const cost = poster && lengthOf(body) < QUOTE_LENGTH / 4 ? -1 : 1;
+    const cost = poster && lengthOf(body) < SHORT_TEXT / 4 ? -1 : 1;
     voices.push({ ...resized(1.5, cost), ...caption });
     if (poster || lead) voices.push({ ...resized(2.1, cost * 1.2), ...caption });
   }
 
   const sized = voices.filter((voice) => voice.size >= print.body);
   const opening = body.rights[body.stops[0]! - 1]!;
-  if (!lead || !design.dropCap || opening < DROP_CAP_LENGTH || !DROP_CAP_START.test(body.text)) {
+  const wantsCap = lead && design.dropCap && !brief.centred;
+  if (!wantsCap || opening < DROP_CAP_LENGTH || !DROP_CAP_START.test(body.text)) {
     return sized;
   }
   const parts = {

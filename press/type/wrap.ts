@@ -60,10 +60,10 @@ export const wrap = (whole: Galley, width: number, notch?: Notch): Wrap => {
 
       const rest = end < stop ? finish - lefts[end]! : Infinity;
       if (rest < room * STRANDED_SHARE && (end === stop - 1 || rest < TWO_LETTERS)) {
-        // The line above must keep two words, and stay about the longer of the two.
+        // The line above must keep two words, and not end up much the shorter.
         stranded =
           end - from < 3 ||
-          finish - lefts[end - 1]! > Math.min(room, (rights[end - 2]! - left) * 1.15);
+          finish - lefts[end - 1]! > Math.min(room, (rights[end - 2]! - left) * 1.45);
         if (!stranded) end--;
       }
 

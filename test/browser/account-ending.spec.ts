@@ -1,9 +1,9 @@
 import { connect, createFamily, createPerson, familyOf, postArticle } from '@/dev/backend/people';
 
-import { expectAccessible } from './support/accessibility';
-import { ageToken, storedText, submitCredentials } from './support/accounts';
-import { expect, test } from './support/fixtures';
-import { button, field, heading, text } from './support/locators';
+import { expectAccessible } from '@/test/browser/support/accessibility';
+import { ageToken, storedText, submitCredentials } from '@/test/browser/support/accounts';
+import { expect, test } from '@/test/browser/support/fixtures';
+import { button, field, heading, text } from '@/test/browser/support/locators';
 
 const bodiesSeenBy = async ({ client }) =>
   (await client.from('posts').select('body')).data.map(({ body }) => body);

@@ -2,10 +2,15 @@ import { latestCode } from '@/dev/backend/mail';
 import { connect, createFamily, createPerson } from '@/dev/backend/people';
 import { query } from '@/dev/backend/sql';
 
-import { expectAccessible } from './support/accessibility';
-import { familyChoice, newCredentials, storedText, submitCredentials } from './support/accounts';
-import { expect, test } from './support/fixtures';
-import { button, field, heading, tab } from './support/locators';
+import { expectAccessible } from '@/test/browser/support/accessibility';
+import {
+  familyChoice,
+  newCredentials,
+  storedText,
+  submitCredentials,
+} from '@/test/browser/support/accounts';
+import { expect, test } from '@/test/browser/support/fixtures';
+import { button, field, heading, tab } from '@/test/browser/support/locators';
 
 /** Answers as a hosted project would, where a local one is too lenient to. */
 const refuseOnce = (page, path, status, error_code) =>

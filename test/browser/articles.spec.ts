@@ -15,6 +15,7 @@ import {
   sendArticle,
 } from '@/test/browser/support/articles';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { familyWithIssue } from '@/test/browser/support/issues';
 import { button, field, heading, tab, text } from '@/test/browser/support/locators';
 import { photoFilesOf, postsOf } from '@/test/support/stored';
 
@@ -218,4 +219,22 @@ test('a half-written article comes back after a restart', async ({ backend, open
   await button(page, 'Back').click();
   await button(page, 'Send article').click();
   await expect(field(page, 'Headline')).toHaveValue('');
+});
+
+test('the composer shows where the article will be printed, even while it is too long', async ({
+  backend,
+  openApp,
+}) => {
+  const { editor } = await familyWithIssue(backend, { count: 3 });
+  const page = await openApp(editor, '/write');
+  const place = button(page, /^Your place in the paper On the front page of this week's issue/);
+  await expect(place.getByTestId('marked-article')).toBeVisible();
+
+  await field(page, 'Headline').fill('Avalanche');
+  await field(page, 'What happened?').fill('Snow. '.repeat(2000));
+  await place.click();
+  const preview = page.getByRole('dialog').getByTestId('page');
+  await expect(preview).toContainText('Avalanche');
+  await expect(preview).toContainText('Story 3');
+  await expectAccessible(page);
 });

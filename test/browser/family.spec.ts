@@ -7,7 +7,7 @@ import {
 } from '@/dev/backend/people';
 import { query } from '@/dev/backend/sql';
 
-import { expectAccessible } from './support/accessibility';
+import { expectAccessible } from '@/test/browser/support/accessibility';
 import {
   familyChoice,
   members,
@@ -16,9 +16,9 @@ import {
   storedText,
   submitCredentials,
   submitInvite,
-} from './support/accounts';
-import { expect, test } from './support/fixtures';
-import { button, field, heading, tab, text } from './support/locators';
+} from '@/test/browser/support/accounts';
+import { expect, test } from '@/test/browser/support/fixtures';
+import { button, field, heading, tab, text } from '@/test/browser/support/locators';
 
 const REMOVED = 'Your editor removed you';
 

@@ -1,9 +1,11 @@
 import { createFamily, familyOf, postArticle } from '@/dev/backend/people';
 
-import { expectAccessible } from './support/accessibility';
-import { members, row, shownInviteCode } from './support/accounts';
-import { expect, test } from './support/fixtures';
-import { button, field, heading, tab } from './support/locators';
+import { expectAccessible } from '@/test/browser/support/accessibility';
+import { members, row, shownInviteCode } from '@/test/browser/support/accounts';
+import { issuePreview } from '@/test/browser/support/articles';
+import { expect, test } from '@/test/browser/support/fixtures';
+import { answerStore, familyWithIssue, radio, savedDesign } from '@/test/browser/support/issues';
+import { button, field, heading, tab, text } from '@/test/browser/support/locators';
 
 test('the editor copies, shares, shows and regenerates the invite', async ({
   backend,
@@ -74,4 +76,24 @@ test('the privacy notice opens from Settings and from Welcome', async ({ backend
   await expect(button(page, 'Sign in')).toBeVisible();
   await button(page, 'Privacy notice').click();
   await expect(heading(page, 'Crash reports')).toBeVisible();
+});
+
+test('the default design restyles the open issue, and a locked one opens the pack', async ({
+  backend,
+  openApp,
+}) => {
+  const family = await familyWithIssue(backend);
+  const page = await openApp(family.editor, '/settings');
+  await button(page, /^Default design/).click();
+  await radio(page, 'School newspaper').click();
+  await expect(text(page, 'The default design is now School newspaper.')).toBeVisible();
+  expect(await savedDesign(family)).toBe('classroom');
+
+  await button(page, /^Default design/).click();
+  await radio(page, /^Bulletin board/).click();
+  await button(page, 'Buy').click();
+  await answerStore(page, 'Grant');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await tab(page, 'Home').click();
+  await expect(issuePreview(page)).toContainText('Pinned up by');
 });

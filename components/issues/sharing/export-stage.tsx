@@ -10,7 +10,7 @@ import { PAGE_WIDTH, picturesOf } from '@/press/page';
 
 /** Lays a page out at its export size, out of sight, and says when it can be captured. */
 export const ExportStage = ({ drawing }: { drawing: Drawing }) => {
-  const { order, index, onDrawn, onMissingPhoto } = drawing;
+  const { order, index, onDrawn, onMissing } = drawing;
   const sheet = useRef<ViewInstance>(null);
   const width = layoutWidthFor(order.pixelWidth);
   const page = order.issue.page(index);
@@ -34,7 +34,7 @@ export const ExportStage = ({ drawing }: { drawing: Drawing }) => {
           width={width}
           photoSize={photoSizes}
           onReady={reportDrawn}
-          onError={onMissingPhoto}
+          onMissing={onMissing}
         />
       </View>
     </View>

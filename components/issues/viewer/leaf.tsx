@@ -30,7 +30,7 @@ export const Leaf = memo(({ page, width, zoom, onLoaded, onPressArticle }: Props
           width={drawnWidth}
           photoSize="full"
           onReady={onLoaded}
-          onError={onLoaded}
+          onMissing={onLoaded}
           onPressArticle={onPressArticle}
         />
       </View>

@@ -4,7 +4,7 @@ const TALL_WINDOW = 760;
 const SHORT_WINDOW = 620;
 const REDUCED = 0.6;
 
-/** A drawing above a form shrinks on a short screen, or goes (0), to keep the main button in view. */
+/** A drawing shrinks on a short screen, or goes (0), to keep what follows it in view. */
 export const useDrawingWidth = (fullWidth: number) => {
   const { height } = useWindowDimensions();
   if (height < SHORT_WINDOW) return 0;
