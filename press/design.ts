@@ -72,6 +72,8 @@ export type Design = {
     /** The shares of the page that a photo and the lead's photo should have, on a full page. */
     usual: number;
     lead: number;
+    /** What a photo beside its text costs, against one above it. See `Cost` for the scale. */
+    asideCost?: number;
     radius?: number;
     /** Room around each photo for a border. */
     mat?: number;

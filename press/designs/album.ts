@@ -97,7 +97,7 @@ export const album: Design = {
   },
   headlines: { least: 1.15, usual: 1.25, lead: 1.7 },
   labels: captionLabels,
-  photos: { usual: 0.085, lead: 0.17, mat: BORDER + 5, first: () => true },
+  photos: { usual: 0.085, lead: 0.17, asideCost: 1, mat: BORDER + 5, first: () => true },
   insets: {
     photo: FLUSH,
     note: { x: 28, top: 22, bottom: 18 },

@@ -129,7 +129,7 @@ export const board: Design = {
   headlines: { least: 1.35, usual: 1.6, lead: 2.6 },
   labels: captionLabels,
   byline: { far: true },
-  photos: { usual: 0.045, lead: 0.125, first: () => true },
+  photos: { usual: 0.045, lead: 0.125, asideCost: 2.5, first: () => true },
   insets: {
     photo: { x: 18, top: 24, bottom: 14 },
     note: { x: 22, top: 26, bottom: 14 },

@@ -92,7 +92,7 @@ export const formal: Design = {
   headlines: { least: 1.2, usual: 1.4, lead: 2.8 },
   dropCap: true,
   labels: (article) => newsLabels(article, PaperText.by),
-  photos: { usual: 0.045, lead: 0.13, first: ({ event }, lead) => !lead && !event },
+  photos: { usual: 0.045, lead: 0.13, asideCost: 0.5, first: ({ event }, lead) => !lead && !event },
   insets: { photo: FLUSH, note: FLUSH, poster: { x: 76, top: 64, bottom: 64 } },
 
   furnish: (folio) => [

@@ -104,7 +104,7 @@ export const mini: Design = {
   headlines: { least: 1.15, usual: 1.35, lead: 1.8 },
   labels: captionLabels,
   badge: () => 2.1,
-  photos: { usual: 0.065, lead: 0.11, first: () => false },
+  photos: { usual: 0.065, lead: 0.1, asideCost: 2.5, first: () => false },
   insets: {
     photo: FLUSH,
     note: { x: 20, top: 16, bottom: 12 },

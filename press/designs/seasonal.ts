@@ -104,7 +104,7 @@ export const seasonal = (season: Season): Design => {
     },
     headlines: { least: 1.2, usual: 1.4, lead: 2.4 },
     labels: newsLabels,
-    photos: { usual: 0.045, lead: 0.125, radius: 18, first: () => true },
+    photos: { usual: 0.045, lead: 0.125, asideCost: 1, radius: 18, first: () => true },
     insets: {
       photo: FLUSH,
       note: { x: 22, top: 16, bottom: 12 },

@@ -22,7 +22,7 @@ export const Cost = {
   /** For reading down one stack of articles and then back up to the top of another. */
   twoStacks: 3,
   /** For a lead of another width than this page's turn. */
-  sameAgain: 0.9,
+  sameAgain: 2.2,
 } as const;
 
 /** Narrower than this either way, a blank reads as spacing. */

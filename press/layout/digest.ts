@@ -67,9 +67,7 @@ export const digest = (articles: Article[], design: Design, print: Print): Sheet
   const fullness = (from: number, to: number) =>
     (heightOf(from, to) + (to === count ? reserve : 0)) / areaOf(design, from === 0).height;
   const starts =
-    heightOf(0, count) <= areas.front.height
-      ? [0]
-      : pageStarts({ count, perPage: printed, fullness });
+    heightOf(0, count) <= areas.front.height ? [0] : pageStarts({ count, design, fullness });
   const sheets = starts.map((from, index) =>
     sheet(from, starts[index + 1], areaOf(design, index === 0)),
   );

@@ -50,6 +50,7 @@ const photoCost = (brief: Brief, shape: Shape, { photoWidth, photoHeight, underP
     cost += sides * photoHeight * Cost.blank;
     cost += brief.poster ? 0.1 * holeCost(sides / 2, photoHeight) : Cost.narrowPhoto;
   }
+  if (shape.form !== 'stack') cost += brief.design.photos.asideCost ?? 0;
   return shape.form === 'around' ? cost + Cost.runaround : cost;
 };
 

@@ -40,7 +40,7 @@ export const flow = (articles: Article[], design: Design, print: Print) => {
   const { count, heightOf, sheet } = takeCopy(articles, design, print, LEAST_PHOTO);
   const starts = pageStarts({
     count,
-    perPage: design.perPage,
+    design,
     fullness: (from, to) => heightOf(from, to) / areaOf(design, from === 0).height,
   });
   return starts.map((from, index) => sheet(from, starts[index + 1], areaOf(design, index === 0)));
