@@ -27,7 +27,9 @@ import { Feel } from '@/lib/haptics';
 import { headlineOf } from '@/press/copy/headline';
 import type { Manuscript } from '@/types/drafts';
 
-const leaveSaved = ({ isNew }: { isNew: boolean }) => {
+type Saved = { isNew: boolean };
+
+const leaveSaved = ({ isNew }: Saved) => {
   Feel.finished();
   if (isNew) return showSavedArticle();
   showToast(ComposerText.changesSaved);
@@ -48,18 +50,19 @@ export const Composer = memo(({ opening, restored }: Props) => {
     onPhoto: (photo) => change({ photo }),
   });
 
-  const saving = useMutation({ mutationFn: save, onError: Feel.refused });
+  const [saved, setSaved] = useState<Saved>();
+  const [notStored, setNotStored] = useState(false);
   const abandoning = useMutation({ mutationFn: abandon });
   const abandoned = abandoning.isSuccess || abandoning.isError;
 
   // A new article simply waits on the device. An unsaved change would look saved, so that asks.
   const [askingToLeave, setAskingToLeave] = useState(false);
   const mustAsk = hasWork && (!!original || !isKept);
-  usePreventRemove(mustAsk && !saving.data && !abandoned, () => setAskingToLeave(true));
+  usePreventRemove(mustAsk && !saved && !abandoned, () => setAskingToLeave(true));
   useEffect(() => {
-    if (saving.data) leaveSaved(saving.data);
+    if (saved) leaveSaved(saved);
     else if (abandoned) goBack();
-  }, [saving.data, abandoned]);
+  }, [saved, abandoned]);
 
   const close = () => {
     if (hasWork && !mustAsk) showToast(ComposerText.kept);
@@ -69,19 +72,28 @@ export const Composer = memo(({ opening, restored }: Props) => {
   const body = useRef<ComponentRef<typeof TextInput>>(null);
   const [triedEmpty, setTriedEmpty] = useState(false);
   const problems = problemsOf(manuscript, writer.family, today);
+  // Saving to the device is instant, so the form is drawn again only if it must lift its guard.
+  const store = async () => {
+    try {
+      const result = await save();
+      if (result) (mustAsk ? setSaved : leaveSaved)(result);
+    } catch {
+      Feel.refused();
+      setNotStored(true);
+    }
+  };
   const submit = () => {
-    if (!problems.empty) return saving.mutate();
+    if (!problems.empty) return void store();
     setTriedEmpty(true);
     body.current?.focus();
   };
 
   const footer = (
     <>
-      {saving.isError && <ErrorText message={DraftText.notStored} />}
-      {!saving.isError && !isKept && <ErrorText message={ComposerText.notKept} />}
+      {notStored && <ErrorText message={DraftText.notStored} />}
+      {!notStored && !isKept && <ErrorText message={ComposerText.notKept} />}
       <Button
         label={CommonText.save}
-        busy={saving.isPending || saving.isSuccess}
         disabled={picker.preparing || problems.tooLong || problems.recorderGone || !!problems.date}
         onPress={submit}
       />

@@ -29,7 +29,9 @@ export const useManuscript = (opening: Manuscript) => {
   const change = (fields: Partial<ArticleForm>) =>
     setManuscript((current) => ({ ...current, form: { ...current.form, ...fields } }));
 
+  /** Gives nothing if it was already being saved. */
   const save = async () => {
+    if (finished.current) return undefined;
     finished.current = true;
     try {
       return await saveManuscript(manuscript, writer);

@@ -32,7 +32,7 @@ export const saveManuscript = async (manuscript: Manuscript, writer: Writer) => 
   else if (original) await queueEdit(writer, article, original);
   else await queuePost(writer, article);
 
-  // The article is safe by now, so this failing must not ask for a second Save.
-  await manuscriptStore.remove(writer.me.id, manuscript.id).catch(() => {});
+  // The article is safe by now, so nothing waits for this, and its failing asks for no second Save.
+  void manuscriptStore.remove(writer.me.id, manuscript.id).catch(() => {});
   return { isNew: stranded || !original };
 };
