@@ -14,6 +14,8 @@ export const capturePage = async (view: ViewInstance, pixelWidth: number, format
   const canvas = await snapdom.toCanvas(node, { scale, dpr: 1, embedFonts: true });
   const type = format === 'png' ? 'image/png' : 'image/jpeg';
   // `toBlob` encodes only while the browser is idle, which takes three times as long.
-  const file = await fetch(canvas.toDataURL(type, PAGE_JPEG_QUALITY));
-  return new Uint8Array(await file.arrayBuffer());
+  const file = atob(canvas.toDataURL(type, PAGE_JPEG_QUALITY).split(',')[1]!);
+  const bytes = new Uint8Array(file.length);
+  for (let index = 0; index < file.length; index++) bytes[index] = file.charCodeAt(index);
+  return bytes;
 };
