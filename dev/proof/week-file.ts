@@ -3,18 +3,18 @@ import path from 'node:path';
 
 import { dayIn } from '@/lib/calendar';
 import { tidy } from '@/lib/text';
-import { EVENT_CATEGORIES, type Article, type EventCategory } from '@/types/articles';
+import { EVENT_CATEGORIES, type Article } from '@/types/articles';
 import type { Edition } from '@/types/issues';
 
 type Post = {
   id: string;
-  type: 'status' | 'event';
+  type?: string;
   author: string;
   headline?: string | null;
   body: string;
   createdAt: string;
   photo?: { file: string; width: number; height: number } | null;
-  eventCategory: EventCategory;
+  eventCategory?: string;
   eventDate: string;
   recorder?: string | null;
 };
@@ -26,14 +26,22 @@ const mustHave = <T extends object>(what: string, value: T, fields: (keyof T & s
   if (missing.length > 0) throw new Error(`${what} has no ${missing.join(' or ')}.`);
 };
 
+const oneOf = <T extends string>(
+  choices: readonly T[],
+  post: Post,
+  field: 'type' | 'eventCategory',
+) => {
+  const choice = choices.find((each) => each === post[field]?.trim().toLowerCase());
+  if (!choice)
+    throw new Error(`The ${field} of post ${post.id} must be one of ${choices.join(', ')}.`);
+  return choice;
+};
+
 const eventOf = (post: Post) => {
   mustHave(`Post ${post.id}`, post, ['eventDate']);
-  if (!EVENT_CATEGORIES.includes(post.eventCategory)) {
-    throw new Error(`Post ${post.id} needs an eventCategory: ${EVENT_CATEGORIES.join(', ')}.`);
-  }
   const recorder = post.recorder ?? null;
   return {
-    category: post.eventCategory,
+    category: oneOf(EVENT_CATEGORIES, post, 'eventCategory'),
     date: post.eventDate,
     recorderId: recorder,
     recorderName: recorder,
@@ -63,7 +71,7 @@ export const readWeek = (file: string): Edition => {
       headline: tidy(post.headline ?? '') || null,
       body: tidy(post.body),
       photo: photoOf(post, path.dirname(file)),
-      event: post.type === 'event' ? eventOf(post) : null,
+      event: oneOf(['status', 'event'], post, 'type') === 'event' ? eventOf(post) : null,
       weekStart,
       createdAt: post.createdAt,
       writtenOn: dayIn(timeZone, post.createdAt),

@@ -28,6 +28,9 @@ const strayLines = async (index) => {
   });
 };
 
+// In turn, so that the second finds the first one's bundle in Metro's cache.
+test.describe.configure({ mode: 'default' });
+
 test('a browser draws every line inside the box that the press gave it', async () => {
   test.slow();
   const proofer = await openProofer();
