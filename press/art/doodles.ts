@@ -1,5 +1,14 @@
 // Felt-pen drawings, each about 100 units across and centred on its origin.
-import { around, d, figure, ovalPath, starPath, times } from '@/press/art/figures';
+import {
+  around,
+  d,
+  figure,
+  ovalPath,
+  petalsPath,
+  starPath,
+  strokePath,
+  times,
+} from '@/press/art/figures';
 import type { Figure } from '@/press/page';
 import type { EventCategory } from '@/types/articles';
 
@@ -47,10 +56,9 @@ export const STAR = [drawn(starPath([0, 4], 5, 47, 23), Felt.yellow)];
 export const HEART = [drawn('M0 40C-62-2-36-58 0-20 36-58 62-2 0 40z', Felt.red)];
 
 const spokes = (count: number, from: number, to: number) =>
-  times(count, (i) => {
-    const [[x1, y1], [x2, y2]] = [around([0, 0], from, i / count), around([0, 0], to, i / count)];
-    return d`M${x1} ${y1}L${x2} ${y2}`;
-  }).join('');
+  times(count, (i) =>
+    strokePath(around([0, 0], from, i / count), around([0, 0], to, i / count)),
+  ).join('');
 
 export const SUN = [
   figure(spokes(10, 40, 52), { stroke: Felt.yellow, weight: 7 }),
@@ -59,7 +67,7 @@ export const SUN = [
 ];
 
 export const FLOWER = [
-  drawn(times(5, (i) => ovalPath(...around([0, 2], 27, i / 5), 17)).join(''), Felt.pink),
+  drawn(petalsPath([0, 2], 27, 17), Felt.pink),
   drawn(ovalPath(0, 2, 16), Felt.yellow),
 ];
 

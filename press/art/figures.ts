@@ -57,6 +57,12 @@ export const times = <T>(count: number, make: (index: number) => T) =>
 export const starPath = (centre: Point, points: number, outer: number, inner: number) =>
   polygonPath(times(2 * points, (i) => around(centre, i % 2 ? inner : outer, i / (2 * points))));
 
+export const strokePath = ([x1, y1]: Point, [x2, y2]: Point) => d`M${x1} ${y1}L${x2} ${y2}`;
+
+/** Five round petals, each at a distance from the centre. */
+export const petalsPath = (centre: Point, distance: number, radius: number) =>
+  times(5, (i) => ovalPath(...around(centre, distance, i / 5), radius)).join('');
+
 export const rect = (outline: Box, paint: Paint, radius = 0) =>
   figure(rectPath(outline, radius), { ...paint, outline });
 

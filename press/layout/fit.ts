@@ -27,9 +27,12 @@ export const fitOf = ({ story, design }: Brief, shape: Shape, height: number): F
   return { photoWidth, photoHeight, slack, underPhoto };
 };
 
+/** In headline sizes. */
+const GAP_GIVE = 0.6;
+
 /** How much a shape's gaps and lines can open up before it shows. */
 export const giveOf = ({ body, head, form }: Shape) => ({
-  gaps: head.size * 0.6,
+  gaps: head.size * GAP_GIVE,
   lines: form === 'around' || body.voice.initial ? 0 : body.rows * body.leading * 0.07,
 });
 
@@ -58,7 +61,7 @@ const photoCost = (brief: Brief, shape: Shape, { photoWidth, photoHeight, underP
 export const costOf = (brief: Brief, shape: Shape, height: number) => {
   const { form, head, body } = shape;
   const fit = fitOf(brief, shape, height);
-  const open = Math.max(0, fit.slack - head.size * 0.6);
+  const open = Math.max(0, fit.slack - head.size * GAP_GIVE);
   const joined = form === 'note' || form === 'beside';
   const side = joined && head.free < body.free ? head.free : body.free;
   const sideHeight = body.height + fit.slack + (joined ? head.height : 0);

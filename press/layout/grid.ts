@@ -26,7 +26,6 @@ export const gridOn = (area: Box, gap: number) => {
   const row = (area.height + gap) / rows;
   const column = (area.width + gap) / COLUMNS;
   return {
-    area,
     gap,
     rows,
     row,

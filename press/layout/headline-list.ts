@@ -114,8 +114,8 @@ export const headlineList = (articles: Article[], design: Design, print: Print) 
   return {
     count: entries.length,
     /** The height of a run of entries, set as large as `room` and `largest`, in body sizes, allow. */
-    heightOf: (from: number, to: number, room = 0, largest = 1) =>
-      settingFor(from, to, room, room > 0 ? largest : 0).height,
+    heightOf: (from: number, to: number, room = 0, largest = 0) =>
+      settingFor(from, to, room, largest).height,
     set: (from: number, to: number, area: Box): Matter => {
       const { size, width, columns } = settingFor(from, to, area.height);
       const rows = columns.flatMap((column, index) => {

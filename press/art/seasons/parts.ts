@@ -1,5 +1,5 @@
 // What the seasons' landscapes share. Each stands on its origin.
-import { around, figure, ovalPath, times } from '@/press/art/figures';
+import { figure, ovalPath, petalsPath } from '@/press/art/figures';
 
 export const tree = (shade: string, leaf: string, fleck: string) => [
   figure(ovalPath(-30, -82, 30) + ovalPath(32, -80, 29) + ovalPath(0, -76, 30), { fill: shade }),
@@ -12,7 +12,7 @@ export const tree = (shade: string, leaf: string, fleck: string) => [
 ];
 
 export const blossom = (petal: string, heart: string) => [
-  figure(times(5, (i) => ovalPath(...around([0, 0], 11, i / 5), 8)).join(''), { fill: petal }),
+  figure(petalsPath([0, 0], 11, 8), { fill: petal }),
   figure(ovalPath(0, 0, 5.5), { fill: heart }),
 ];
 

@@ -1,12 +1,10 @@
-import { around, d, figure, placed, times, type Point } from '@/press/art/figures';
+import { around, figure, placed, strokePath, times } from '@/press/art/figures';
 import { RIDGES, strewn, type Scene } from '@/press/art/seasons/scene';
-
-const stroke = ([x1, y1]: Point, [x2, y2]: Point) => d`M${x1} ${y1}L${x2} ${y2}`;
 
 const FLAKE = times(6, (i) => {
   const fork = around([0, 0], 12, i / 6);
-  const twigs = [-0.13, 0.13].map((turn) => stroke(fork, around(fork, 7, i / 6 + turn)));
-  return stroke([0, 0], around([0, 0], 20, i / 6)) + twigs.join('');
+  const twigs = [-0.13, 0.13].map((turn) => strokePath(fork, around(fork, 7, i / 6 + turn)));
+  return strokePath([0, 0], around([0, 0], 20, i / 6)) + twigs.join('');
 }).join('');
 
 const flake = (color: string) => [figure(FLAKE, { stroke: color, weight: 2.2 })];
