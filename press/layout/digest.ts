@@ -62,7 +62,8 @@ export const digest = (articles: Article[], design: Design, print: Print): Sheet
     set: () => list.set(from, to, area),
   });
 
-  const wholeList = list.count > 0 ? list.heightOf(0, list.count) + gap : 0;
+  const lowestList = list.heightOf(0, list.count);
+  const wholeList = list.count > 0 ? lowestList + gap : 0;
   const reserve = wholeList < areas.following.height / 2 ? wholeList : 0;
   const fullness = (from: number, to: number) =>
     (heightOf(from, to) + (to === count ? reserve : 0)) / areaOf(design, from === 0).height;
@@ -77,14 +78,15 @@ export const digest = (articles: Article[], design: Design, print: Print): Sheet
   const area = areaOf(design, last === 0);
   const least = heightOf(last, count);
   const room = area.height - gap - Math.max(least * EASE.times, area.height * EASE.share);
+  const above = (listHeight: number) => area.height - listHeight - gap;
   const kept =
-    least + wholeList <= area.height
+    least <= above(lowestList)
       ? list.count
       : Math.max(0, Math.min(endWithin(list, 0, room), list.count - LEAST_CARRIED));
   if (kept > 0) {
     const height = list.heightOf(0, kept, room, LARGEST_ENTRY);
     sheets[sheets.length - 1] = together(
-      sheet(last, count, { ...area, height: area.height - height - gap }),
+      sheet(last, count, { ...area, height: above(height) }),
       listSheet(0, kept, { ...area, y: area.y + area.height - height, height }),
     );
   }
